@@ -1,0 +1,41 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { ColorToken } from '@/theme/colors';
+import type { TextVariant } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  /** Uses equal-width digits, so that a changing number does not shift the layout. */
+  tabular?: boolean;
+  centered?: boolean;
+}
+
+export function AppText({
+  variant = 'bodyMedium',
+  color = 'contentPrimary',
+  tabular = false,
+  centered = false,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors, typography } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        tabular && styles.tabular,
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});

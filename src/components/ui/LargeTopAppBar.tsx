@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+
+import { AppText } from './AppText';
+
+const BAR_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
+};
+
+interface LargeTopAppBarProps {
+  title: string;
+  /** A line above the title. */
+  caption?: string;
+  actions?: ReactNode;
+}
+
+export function LargeTopAppBar({ title, caption, actions }: LargeTopAppBarProps) {
+  const insets = useSafeAreaInsets();
+  const minHeight = caption ? sizes.appBar + spacing[16] : sizes.appBar;
+
+  return (
+    <View style={[layoutStyles.contentColumn, styles.bar, { minHeight, marginTop: insets.top }]}>
+      <View style={styles.titles}>
+        {caption ? (
+          <AppText variant="labelMedium" color="contentSecondary" {...BAR_TEXT_PROPS}>
+            {caption}
+          </AppText>
+        ) : null}
+        <AppText role="heading" variant="headlineLarge" {...BAR_TEXT_PROPS}>
+          {title}
+        </AppText>
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[8],
+    paddingHorizontal: spacing.screenMargin,
+  },
+  titles: { flex: 1, gap: spacing[2] },
+});

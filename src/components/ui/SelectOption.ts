@@ -1,0 +1,4 @@
+export interface SelectOption<Value> {
+  value: Value;
+  label: string;
+}

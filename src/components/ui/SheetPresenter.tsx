@@ -1,0 +1,94 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetModalProps,
+} from '@gorhom/bottom-sheet';
+import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { motion } from '@/theme/effects';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { useTheme } from '@/theme/useTheme';
+
+import { useAndroidBackHandler } from './useAndroidBackHandler';
+
+const OPEN_ANIMATION = { ...motion.springs.sheet, overshootClamping: true };
+const CLOSE_ANIMATION = { duration: motion.durationsMs.sheetClose, easing: Easing.in(Easing.quad) };
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Closes the sheet"
+      style={{ backgroundColor: colors.scrim }}
+    />
+  );
+}
+
+/** Keeps VoiceOver from reaching the screen behind the sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+interface SheetPresenterProps extends Omit<BottomSheetModalProps, 'children'> {
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Presents a `BottomSheetModal` for as long as it is mounted. After it unmounts, the portal keeps
+ * the last `children` on screen until the closing animation ends.
+ */
+export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresenterProps) {
+  const { colorScheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  useAndroidBackHandler(onClose);
+
+  // A layout effect is cleaned up before the portal, which removes only a sheet already dismissed.
+  useLayoutEffect(() => {
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    sheet?.present();
+    return () => sheet?.dismiss(CLOSE_ANIMATION);
+  }, []);
+
+  // After an unmount, a late `onClose` could close the sheet that the caller opened next.
+  function handleDismiss() {
+    const isMounted = sheetRef.current !== null;
+    if (isMounted) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      stackBehavior="push"
+      topInset={insets.top}
+      animationConfigs={OPEN_ANIMATION}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      // By default the sheet is a single accessibility element, which hides its controls.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      containerComponent={ModalContainer}
+      onDismiss={handleDismiss}
+      {...sheetProps}
+    >
+      <ThemeProvider colorScheme={colorScheme}>{children}</ThemeProvider>
+    </BottomSheetModal>
+  );
+}
