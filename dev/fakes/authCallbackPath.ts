@@ -1,0 +1,1 @@
+export const AUTH_CALLBACK_PATH = '/auth-callback.html';

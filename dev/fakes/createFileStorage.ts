@@ -1,0 +1,113 @@
+import type { StoreApi } from 'zustand';
+
+import type { FileStorage, SequentialReader, SequentialWriter } from '@/platform/fileStorage';
+
+import type { PersistentMap } from './openPersistentMap';
+import type { PreviewSwitches } from './previewSwitches';
+
+const AVAILABLE_BYTES = 48 * 1000 ** 3;
+const MISSING_FILE_URI = 'data:,';
+/** On a phone, a deleted file stays readable for the player that has it open. */
+const URL_REVOCATION_DELAY_MS = 60_000;
+
+export interface BlobFileStorage extends FileStorage {
+  writeBlob(path: string, blob: Blob): Promise<void>;
+}
+
+/** Stores each file as a Blob under its path. A directory exists while it contains a file. */
+export function createFileStorage(
+  files: PersistentMap<Blob>,
+  switchStore: StoreApi<PreviewSwitches>,
+): BlobFileStorage {
+  const objectUrls = new Map<string, string>();
+
+  function getBlob(path: string): Blob {
+    const blob = files.get(path);
+    if (!blob) {
+      throw new Error(`No file at path "${path}"`);
+    }
+    return blob;
+  }
+
+  function releaseObjectUrl(path: string): void {
+    const objectUrl = objectUrls.get(path);
+    if (objectUrl) {
+      objectUrls.delete(path);
+      setTimeout(() => URL.revokeObjectURL(objectUrl), URL_REVOCATION_DELAY_MS);
+    }
+  }
+
+  function listFilesBelow(directoryPath: string): string[] {
+    return [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  async function replaceFile(path: string, blob: Blob): Promise<void> {
+    releaseObjectUrl(path);
+    await files.set(path, blob);
+  }
+
+  async function deleteFile(path: string): Promise<void> {
+    releaseObjectUrl(path);
+    await files.delete(path);
+  }
+
+  async function writeBlob(path: string, blob: Blob): Promise<void> {
+    if (switchStore.getState().isStorageFull) {
+      throw new Error(`No space left on device for path "${path}"`);
+    }
+    await replaceFile(path, blob);
+  }
+
+  return {
+    async listDirectory(directoryPath) {
+      const names = listFilesBelow(directoryPath).flatMap((path) =>
+        path.slice(directoryPath.length + 1).split('/', 1),
+      );
+      return [...new Set(names)];
+    },
+    getFileSize: async (path) => files.get(path)?.size,
+    readText: async (path) => files.get(path)?.text(),
+    writeBlob,
+    writeFile: (path, contents) => writeBlob(path, new Blob([contents.slice()])),
+    openReader: async (path) => createBlobReader(getBlob(path)),
+    openWriter: async (path) => createBlobWriter((blob) => writeBlob(path, blob)),
+    async moveFile(sourcePath, destinationPath) {
+      const blob = getBlob(sourcePath);
+      await Promise.all([replaceFile(destinationPath, blob), deleteFile(sourcePath)]);
+    },
+    async deletePath(path) {
+      await Promise.all([path, ...listFilesBelow(path)].map(deleteFile));
+    },
+    getUri(path) {
+      const blob = files.get(path);
+      if (blob && !objectUrls.has(path)) {
+        objectUrls.set(path, URL.createObjectURL(blob));
+      }
+      return objectUrls.get(path) ?? MISSING_FILE_URI;
+    },
+    getAvailableBytes: async () => (switchStore.getState().isStorageFull ? 0 : AVAILABLE_BYTES),
+    excludeFromBackup: async () => undefined,
+  };
+}
+
+function createBlobReader(blob: Blob): SequentialReader {
+  let offset = 0;
+  return {
+    async readBytes(byteCount) {
+      const slice = blob.slice(offset, offset + byteCount);
+      offset += slice.size;
+      return new Uint8Array(await slice.arrayBuffer());
+    },
+    close: async () => undefined,
+  };
+}
+
+function createBlobWriter(saveBlob: (blob: Blob) => Promise<void>): SequentialWriter {
+  const chunks: BlobPart[] = [];
+  return {
+    async writeBytes(bytes) {
+      chunks.push(bytes.slice());
+    },
+    close: () => saveBlob(new Blob(chunks)),
+  };
+}
