@@ -1,0 +1,42 @@
+const SETTING_HINT = 'Set DATABASE_URL in the environment or in .env (see .env.example).';
+
+const CREATE_USER_HINT = [
+  'To create a user for this project, run in "sudo mysql":',
+  "  CREATE USER 'otodana'@'127.0.0.1' IDENTIFIED BY 'otodana';",
+  "  GRANT ALL ON `otodana%`.* TO 'otodana'@'127.0.0.1';",
+  'Then add this line to .env:',
+  '  DATABASE_URL=mysql://otodana:otodana@127.0.0.1:3306/otodana?allowPublicKeyRetrieval=true',
+];
+
+/** Returns the lines that say what failed and what to do. They never include the password. */
+export function describeDatabaseError(
+  error: { code?: unknown; message: string },
+  databaseUrl: URL,
+): string[] {
+  const { host, username } = databaseUrl;
+
+  switch (error.code) {
+    case 'ECONNREFUSED':
+    case 'ENOTFOUND':
+    case 'EAI_AGAIN':
+    case 'EHOSTUNREACH':
+    case 'ETIMEDOUT':
+      return [
+        `MySQL is not reachable at ${host} (${error.code}).`,
+        'Start it, for example with "brew services start mysql" or "sudo systemctl start mysql".',
+        `Does it run at another address? ${SETTING_HINT}`,
+        'To try the app without MySQL, run "npm run dev:fixtures".',
+      ];
+    case 'ER_ACCESS_DENIED_NO_PASSWORD_ERROR':
+      return [
+        `MySQL at ${host} accepts "${username}" only over its Unix socket (error 1698).`,
+        'That is the default for root in MariaDB and in the MySQL of Ubuntu.',
+        ...CREATE_USER_HINT,
+      ];
+    case 'ER_ACCESS_DENIED_ERROR':
+    case 'ER_DBACCESS_DENIED_ERROR':
+      return [`MySQL at ${host} refused: ${error.message}.`, SETTING_HINT, ...CREATE_USER_HINT];
+    default:
+      return [`The connection to MySQL at ${host} failed: ${error.message}`, SETTING_HINT];
+  }
+}

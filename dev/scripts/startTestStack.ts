@@ -1,0 +1,40 @@
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import path from 'node:path';
+import getPort from 'get-port';
+import { createTemporaryDatabase } from './database';
+import { startHttpServer } from './http';
+import { DATA_DIRECTORY } from './paths';
+import { assertChromiumInstalled, assertServerPackagesInstalled } from './prerequisites';
+import { registerCleanup, runCommand, waitForTermination } from './runCommand';
+import { createEndpoints } from './settings';
+import { startBackend } from './startBackend';
+import { buildStaticPreview, createStaticPreviewServer } from './staticPreview';
+
+void runCommand(async () => {
+  assertServerPackagesInstalled();
+  assertChromiumInstalled();
+
+  const databaseUrl = await createTemporaryDatabase();
+  const mediaDirectory = await createTemporaryDirectory('e2e-media-');
+  const buildDirectory = await createTemporaryDirectory('e2e-preview-');
+  const ports = { server: await getPort(), store: await getPort(), preview: await getPort() };
+  const endpoints = createEndpoints(ports);
+
+  const previewServer = createStaticPreviewServer(buildDirectory, ports);
+  await Promise.all([
+    startHttpServer(previewServer, ports.preview, endpoints.bindAddress),
+    buildStaticPreview(buildDirectory),
+    startBackend({ endpoints, databaseUrl, mediaDirectory, restartOnChange: false }),
+  ]);
+
+  // playwright.config.ts waits for this line and takes the URL from it.
+  console.log(`Test stack ready at ${endpoints.previewUrl}`);
+  await waitForTermination();
+});
+
+async function createTemporaryDirectory(namePrefix: string): Promise<string> {
+  await mkdir(DATA_DIRECTORY, { recursive: true });
+  const directory = await mkdtemp(path.join(DATA_DIRECTORY, namePrefix));
+  registerCleanup(() => rm(directory, { recursive: true }));
+  return directory;
+}
