@@ -1,0 +1,79 @@
+import { randomInt } from 'node:crypto';
+import path from 'node:path';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { createAdminClient, type AdminClient } from '../../dev/catalog/adminClient';
+import { seedMember } from '../../dev/catalog/seedMember';
+import { MEMBER_WITH_PURCHASES, type TestMember } from '../../dev/catalog/testMembers';
+import { ROOT_DIRECTORY } from '../../dev/scripts/paths';
+import { ADMIN_API_KEY, createEndpoints, type Endpoints } from '../../dev/scripts/settings';
+import { AppDriver } from './AppDriver';
+import { ConsoleMonitor } from './ConsoleMonitor';
+import { DeviceInspector } from './DeviceInspector';
+import { TouchDriver } from './TouchDriver';
+import { writeStableScreenshot } from './writeStableScreenshot';
+
+export { expect };
+
+interface Fixtures {
+  app: AppDriver;
+  touch: TouchDriver;
+  device: DeviceInspector;
+  consoleMonitor: ConsoleMonitor;
+  endpoints: Endpoints;
+  adminClient: AdminClient;
+  /** Creates a member that no other test uses, by default with the demo member's purchases. */
+  createMember(overrides?: Partial<TestMember>): Promise<TestMember>;
+  /** Writes screenshots/<project>/<name>.png. */
+  captureScreen(name: string): Promise<void>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  app: ({ page, endpoints }, use) => use(new AppDriver(page, endpoints)),
+  touch: async ({ page, context }, use) =>
+    use(new TouchDriver(page, await context.newCDPSession(page))),
+  device: ({ page }, use) => use(new DeviceInspector(page)),
+
+  consoleMonitor: [
+    async ({ context }, use) => {
+      const consoleMonitor = new ConsoleMonitor(context);
+      await use(consoleMonitor);
+      expect(consoleMonitor.getUnexpectedMessages(), 'console errors and warnings').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  async endpoints({ request }, use) {
+    const response = await request.get('/ports.json');
+    await use(createEndpoints(await response.json()));
+  },
+
+  adminClient: ({ endpoints }, use) =>
+    use(createAdminClient({ serverUrl: endpoints.serverUrl, adminApiKey: ADMIN_API_KEY })),
+
+  createMember: ({ adminClient }, use) =>
+    use(async (overrides) => {
+      const member = { ...buildUniqueMember(), ...overrides };
+      await seedMember(adminClient, member);
+      return member;
+    }),
+
+  captureScreen: ({ page }, use, { project }) =>
+    use((name) =>
+      writeStableScreenshot(
+        page,
+        path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
+      ),
+    ),
+});
+
+function buildUniqueMember(): TestMember {
+  const memberId = `${randomInt(10_000, 100_000)}-${randomInt(10_000, 100_000)}`;
+  return {
+    ...MEMBER_WITH_PURCHASES,
+    memberId,
+    email: `${memberId}@example.com`,
+    registeredDeviceIds: [],
+  };
+}
