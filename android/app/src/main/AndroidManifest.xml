@@ -3,7 +3,6 @@
 
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
-  <uses-permission android:name="android.permission.VIBRATE" />
 
   <!-- Device music -->
   <uses-permission android:name="android.permission.READ_MEDIA_AUDIO" />
