@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@kesha-antonov',
   '@noble',
+  '@scure',
   '@shopify/flash-list',
   'lucide-react-native',
 ];

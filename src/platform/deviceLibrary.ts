@@ -30,7 +30,9 @@ export interface DeviceLibrary {
   openPermissionSettings(): Promise<void>;
   queryAudioItems(): Promise<DeviceAudioItem[]>;
   /** Returns the lyrics that the iOS library holds for the item. */
-  readEmbeddedLyrics(item: DeviceAudioItem): Promise<string | undefined>;
+  readEmbeddedLyrics(item: Pick<DeviceAudioItem, 'id'>): Promise<string | undefined>;
   /** Returns the readable `.lrc` file beside the item's audio file, on Android. */
-  findSiblingLyricsFile(item: DeviceAudioItem): Promise<ExternalFile | undefined>;
+  findSiblingLyricsFile(
+    item: Pick<DeviceAudioItem, 'id' | 'filePath'>,
+  ): Promise<ExternalFile | undefined>;
 }
