@@ -1,0 +1,92 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { FannedCovers } from '@/components/ui/FannedCovers';
+import { IconContainer } from '@/components/ui/IconContainer';
+import { InlineBanner } from '@/components/ui/InlineBanner';
+import { RoundedButton } from '@/components/ui/RoundedButton';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useServices } from '@/hooks/useServices';
+import { sizes, spacing } from '@/theme/dimensions';
+import { useWindowLayout } from '@/theme/useWindowLayout';
+
+const BENEFITS = [
+  { icon: ArrowDownToLine, text: 'Download what you bought, in Hi-Res' },
+  { icon: MicVocal, text: 'Sing along with synced lyrics' },
+  { icon: Newspaper, text: 'Hear about new releases first' },
+];
+const COMPACT_WINDOW_HEIGHT = 700;
+const COMPACT_COVER_SIZE = 72;
+
+export function SignInPrompt({ headline }: { headline: string }) {
+  const { authStore, signInService, linkService } = useServices();
+  const signInStatus = useStore(authStore, (state) => state.signInStatus);
+  const isCompact = useWindowLayout().height < COMPACT_WINDOW_HEIGHT;
+
+  return (
+    <ScreenScrollView>
+      <View style={styles.introduction}>
+        <FannedCovers size={isCompact ? COMPACT_COVER_SIZE : undefined} />
+        <AppText role="heading" variant="headlineLarge" centered>
+          {headline}
+        </AppText>
+        <View style={styles.benefits}>
+          {BENEFITS.map(({ icon, text }) => (
+            <View key={text} style={styles.benefit}>
+              <IconContainer icon={icon} />
+              <AppText style={styles.benefitText}>{text}</AppText>
+            </View>
+          ))}
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {signInStatus === 'failed' && (
+          <InlineBanner kind="error" message="Sign-in failed, try again" style={styles.banner} />
+        )}
+        <RoundedButton
+          label="Sign in"
+          size="large"
+          busy={signInStatus === 'pending'}
+          onPress={signInService.signIn}
+        />
+        <RoundedButton
+          label="Manage account"
+          variant="text"
+          icon={ExternalLink}
+          onPress={() => linkService.openStorePage('account')}
+        />
+        <AppText variant="labelMedium" color="contentSecondary" centered>
+          Sign-in opens the store website in your browser.
+        </AppText>
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing[20],
+    paddingHorizontal: spacing.screenMargin,
+    paddingVertical: spacing[12],
+  },
+  benefits: { maxWidth: '100%', gap: spacing[12], paddingTop: spacing[4] },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing[12] },
+  benefitText: { flexShrink: 1 },
+  actions: {
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    alignSelf: 'center',
+    gap: spacing[6],
+    paddingHorizontal: spacing.screenMargin,
+    paddingVertical: spacing[4],
+  },
+  banner: { marginBottom: spacing[6] },
+});

@@ -1,0 +1,3 @@
+export function AddToPlaylistSheet(_props: { trackIds: string[]; onClose: () => void }) {
+  return null;
+}

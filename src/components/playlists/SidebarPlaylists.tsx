@@ -1,0 +1,3 @@
+export function SidebarPlaylists() {
+  return null;
+}

@@ -1,0 +1,83 @@
+import { createAuthApi } from '@/api/createAuthApi';
+import { createHttpClient } from '@/api/createHttpClient';
+import { createMemberApi } from '@/api/createMemberApi';
+import type { PlatformAdapters } from '@/platform/platformAdapters';
+import { createKaraokeController } from '@/player/createKaraokeController';
+import { createPlaybackController } from '@/player/createPlaybackController';
+import { createVideoController } from '@/player/createVideoController';
+import { createArtistsService } from '@/services/artists/createArtistsService';
+import { createAccountService } from '@/services/auth/createAccountService';
+import { createSessionService } from '@/services/auth/createSessionService';
+import { createSignInService } from '@/services/auth/createSignInService';
+import { createCarryOverService } from '@/services/carryOver/createCarryOverService';
+import { createDownloadService } from '@/services/downloads/createDownloadService';
+import { createLibraryService } from '@/services/library/createLibraryService';
+import { createLinkService } from '@/services/links/createLinkService';
+import { createLyricsService } from '@/services/lyrics/createLyricsService';
+import { createNewsService } from '@/services/news/createNewsService';
+import { createPlaylistService } from '@/services/playlists/createPlaylistService';
+import { createPurchasesService } from '@/services/purchases/createPurchasesService';
+import type { ServiceContext } from '@/services/serviceContext';
+import { monitorEnvironment } from '@/services/sync/monitorEnvironment';
+import { persistedLastMember } from '@/stores/authStore';
+import { createAppStores } from '@/stores/createAppStores';
+import { persistedMenu } from '@/stores/menuStore';
+import { createPersistence } from '@/stores/persistence/createPersistence';
+import { persistedSettings } from '@/stores/settingsStore';
+
+const SAVE_ERROR_TEXT = "Couldn't save your changes. Free up some storage";
+
+export type AppServices = ReturnType<typeof createAppServices>;
+
+/** Connects the stores and services and starts them. An entry point calls it once, outside React. */
+export function createAppServices(platform: PlatformAdapters) {
+  const stores = createAppStores();
+  const persistence = createPersistence(platform.keyValueStorage, () =>
+    stores.snackbarStore.getState().showSnackbar({ kind: 'error', text: SAVE_ERROR_TEXT }),
+  );
+  const httpClient = createHttpClient(platform.serverUrl, platform.httpAdapter);
+  const authApi = createAuthApi(httpClient);
+  const sessionService = createSessionService({ platform, ...stores }, authApi);
+  const memberApi = createMemberApi(httpClient, sessionService);
+  const context: ServiceContext = { ...stores, platform, persistence, memberApi };
+
+  const downloadService = createDownloadService(context);
+  const playbackController = createPlaybackController(context, downloadService);
+  const startableServices = {
+    signInService: createSignInService(context, authApi, sessionService),
+    accountService: createAccountService(context, sessionService),
+    purchasesService: createPurchasesService(context),
+    carryOverService: createCarryOverService(context),
+    artistsService: createArtistsService(context),
+    newsService: createNewsService(context),
+    downloadService,
+    libraryService: createLibraryService(context),
+    playlistService: createPlaylistService(context),
+    lyricsService: createLyricsService(context, downloadService),
+    playbackController,
+    karaokeController: createKaraokeController(context, playbackController),
+    videoController: createVideoController(context, playbackController, downloadService),
+  };
+
+  /** A service's `start` waits only for saved state that the user can edit, never for the network. */
+  async function startServices(): Promise<void> {
+    await Promise.all([
+      monitorEnvironment(context),
+      persistence
+        .persistFields(stores.authStore, persistedLastMember)
+        .then(sessionService.restoreSession),
+      persistence.persistFields(stores.settingsStore, persistedSettings),
+      persistence.persistFields(stores.menuStore, persistedMenu),
+    ]);
+    await Promise.all(Object.values(startableServices).map((service) => service.start()));
+  }
+
+  return {
+    ...stores,
+    ...startableServices,
+    platform,
+    sessionService,
+    linkService: createLinkService(context),
+    ready: startServices(),
+  };
+}

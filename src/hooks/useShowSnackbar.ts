@@ -1,0 +1,5 @@
+import { useServices } from './useServices';
+
+export function useShowSnackbar() {
+  return useServices().snackbarStore.getState().showSnackbar;
+}

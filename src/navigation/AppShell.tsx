@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/hooks/useServices';
+import { PlayerOverlay } from '@/screens/player/PlayerOverlay';
+import { PlayerPane } from '@/screens/player/PlayerPane';
+import { selectIsPlayerOpen } from '@/stores/playerViewStore';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { useWindowLayout } from '@/theme/useWindowLayout';
+
+import { MiniPlayerHost } from './MiniPlayerHost';
+import type { TabParamList } from './routes';
+import { Sidebar } from './Sidebar';
+import { SnackbarHost } from './SnackbarHost';
+import { useBottomBarsLayout } from './useBottomBarsLayout';
+
+export interface ActiveRoute {
+  stackRouteName: string;
+  /** The tab below any pushed screens. */
+  tabName: keyof TabParamList;
+}
+
+/** Arranges the parts that stay on screen across routes around the navigator. */
+export function AppShell({
+  stackRouteName,
+  tabName,
+  children,
+}: ActiveRoute & { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const { isTablet, hasPlayerPane } = useWindowLayout();
+  const { coveredHeight } = useBottomBarsLayout(stackRouteName);
+  const isPlayerOpen = useStore(useServices().playerViewStore, selectIsPlayerOpen);
+  const isFullScreen = stackRouteName === 'Video';
+
+  return (
+    <View style={styles.shell}>
+      <View aria-hidden={isPlayerOpen} style={styles.columns}>
+        {isTablet && !isFullScreen && <Sidebar selectedTabName={tabName} />}
+        <View style={layoutStyles.fill}>
+          {children}
+          <MiniPlayerHost stackRouteName={stackRouteName} />
+        </View>
+        {hasPlayerPane && !isFullScreen && <PlayerPane />}
+      </View>
+      <PlayerOverlay />
+      <SnackbarHost bottomOffset={isPlayerOpen ? insets.bottom : coveredHeight} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, overflow: 'hidden' },
+  columns: { flex: 1, flexDirection: 'row' },
+});

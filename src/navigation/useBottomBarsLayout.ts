@@ -1,0 +1,35 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCurrentTrack } from '@/hooks/useCurrentTrack';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { sizes, spacing } from '@/theme/dimensions';
+import { useWindowLayout } from '@/theme/useWindowLayout';
+
+import type { StackParamList } from './routes';
+
+const ROUTES_WITHOUT_MINI_PLAYER = new Set<string>([
+  'SignIn',
+  'EditPlaylist',
+  'Video',
+] satisfies (keyof StackParamList)[]);
+
+/** Positions the bars that float above a stack route, measured from the window's bottom edge. */
+export function useBottomBarsLayout(stackRouteName: string) {
+  const insets = useSafeAreaInsets();
+  const { isTablet, hasPlayerPane } = useWindowLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasCurrentTrack = useCurrentTrack() !== undefined;
+
+  const hasNavigationBar = stackRouteName === 'Tabs' && !isTablet && !isKeyboardVisible;
+  const hasMiniPlayer =
+    hasCurrentTrack &&
+    !hasPlayerPane &&
+    !isKeyboardVisible &&
+    !ROUTES_WITHOUT_MINI_PLAYER.has(stackRouteName);
+
+  const navigationBarHeight = hasNavigationBar ? sizes.navigationBar + insets.bottom : 0;
+  const miniPlayerMargin = hasNavigationBar ? spacing[6] : Math.max(insets.bottom, spacing[12]);
+  const miniPlayerHeight = hasMiniPlayer ? sizes.miniPlayer + miniPlayerMargin : 0;
+  const coveredHeight = Math.max(navigationBarHeight + miniPlayerHeight, insets.bottom);
+  return { hasMiniPlayer, navigationBarHeight, miniPlayerMargin, coveredHeight };
+}

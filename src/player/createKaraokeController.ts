@@ -1,0 +1,5 @@
+import type { ServiceContext } from '@/services/serviceContext';
+
+export function createKaraokeController(_context: ServiceContext, ..._services: unknown[]) {
+  return { async start(): Promise<void> {} };
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from '@/services/serviceContext';
+
+export function createArtistsService({ memberApi }: ServiceContext) {
+  return { start(): void {}, setFollowed: memberApi.setFollowed };
+}
