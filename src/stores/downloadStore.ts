@@ -1,5 +1,40 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { CatalogTrack, Product } from '@/api/types';
+import { memoizeByReference } from '@/core/collections/memoizeByReference';
+import type { DownloadedFile } from '@/core/downloads/downloadedFile';
+
+export type { DownloadedFile };
+
+export interface DownloadedProduct {
+  product: Product;
+  /** All tracks of the product, downloaded or not. */
+  tracks: CatalogTrack[];
+  /** By track id. Never empty. */
+  files: ReadonlyMap<string, DownloadedFile>;
+  artworkUri?: string;
+  thumbnailUri?: string;
+}
+
+/** Mirrors the files of `authStore.lastMemberId`. An unchanged product keeps its identity. */
+export interface DownloadState {
+  isLoaded: boolean;
+  products: ReadonlyMap<string, DownloadedProduct>;
+}
+
 export function createDownloadStore() {
-  return createStore(() => ({}));
+  return createStore<DownloadState>(() => ({ isLoaded: false, products: new Map() }));
+}
+
+export const selectBytesByQuality = memoizeByReference(({ products }: DownloadState) => {
+  const bytesByQuality = { hiRes: 0, k320: 0, video: 0 };
+  for (const { files } of products.values()) {
+    for (const { format, bytes } of files.values()) bytesByQuality[format.quality] += bytes;
+  }
+  return bytesByQuality;
+});
+
+export function selectUsedBytes(state: DownloadState): number {
+  const { hiRes, k320, video } = selectBytesByQuality(state);
+  return hiRes + k320 + video;
 }
