@@ -1,16 +1,11 @@
-import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import type { TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
-export interface ControlledInputProps extends Omit<TextInputProps, 'style'> {
-  value: string;
-  onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
-}
+import { useSheetAwareInput, type ControlledInputProps } from './useSheetAwareInput';
 
 interface InputBoxProps extends ControlledInputProps {
   textVariant: TextVariant;
@@ -20,25 +15,13 @@ interface InputBoxProps extends ControlledInputProps {
 }
 
 /** The bordered text input shared by `TextField` and `SearchField`. */
-export function InputBox({
-  textVariant,
-  invalid = false,
-  leading,
-  trailing,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: InputBoxProps) {
+export function InputBox({ textVariant, invalid, leading, trailing, ...props }: InputBoxProps) {
   const styles = useStyles();
   const { colors, colorScheme, typography } = useTheme();
+  const { onFocus, onBlur, ...inputProps } = useSheetAwareInput(props);
   const [isFocused, setIsFocused] = useState(false);
-  const enclosingSheet = useBottomSheetInternal(true);
-
-  // A sheet avoids the keyboard only while one of its inputs is registered as the keyboard target.
-  function setSheetKeyboardTarget(target: number | undefined) {
-    const keyboardState = enclosingSheet?.animatedKeyboardState;
-    keyboardState?.set({ ...keyboardState.get(), target });
-  }
+  // lineHeight is omitted: on iOS it moves the text of a single-line input off center.
+  const { fontFamily, fontSize } = typography[textVariant];
 
   return (
     <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
@@ -51,15 +34,13 @@ export function InputBox({
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
-          setSheetKeyboardTarget(event.nativeEvent.target);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
-          setSheetKeyboardTarget(undefined);
           onBlur?.(event);
         }}
-        style={[styles.input, typography[textVariant]]}
+        style={[styles.input, { fontFamily, fontSize }]}
       />
       {trailing}
     </View>

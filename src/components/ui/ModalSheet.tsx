@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -8,6 +8,7 @@ import { useWindowLayout } from '@/theme/useWindowLayout';
 import { AppText } from './AppText';
 import { PhoneSheet } from './PhoneSheet';
 import type { SheetLayoutProps } from './SheetLayoutProps';
+import { SheetPhaseContext } from './SheetPhaseProvider';
 import { TabletDialog } from './TabletDialog';
 
 export interface SheetProps {
@@ -21,6 +22,19 @@ export interface SheetProps {
 interface ModalSheetProps extends SheetProps, SheetLayoutProps {
   /** Replaces the visible `title`. */
   header?: ReactNode;
+}
+
+/** Inert while the sheet closes, so that a double tap does not run an action twice. */
+function DialogView(props: ViewProps) {
+  const isClosing = useContext(SheetPhaseContext) === 'closing';
+  return (
+    <View
+      role="dialog"
+      aria-hidden={isClosing}
+      pointerEvents={isClosing ? 'none' : 'auto'}
+      {...props}
+    />
+  );
 }
 
 export function ModalSheet({
@@ -37,8 +51,7 @@ export function ModalSheet({
   const SheetLayout = isTablet ? TabletDialog : PhoneSheet;
   return (
     <SheetLayout onClose={onClose} heightRatio={heightRatio}>
-      <View
-        role="dialog"
+      <DialogView
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={heightRatio !== undefined && layoutStyles.fill}
@@ -49,7 +62,7 @@ export function ModalSheet({
           </AppText>
         )}
         {children}
-      </View>
+      </DialogView>
     </SheetLayout>
   );
 }

@@ -6,7 +6,8 @@ import { sizes } from '@/theme/dimensions';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { InputBox, type ControlledInputProps } from './InputBox';
+import { InputBox } from './InputBox';
+import type { ControlledInputProps } from './useSheetAwareInput';
 
 interface SearchFieldProps extends ControlledInputProps {
   /** The accessibility label, and the placeholder unless `placeholder` is given. */

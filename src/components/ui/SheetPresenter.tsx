@@ -13,6 +13,7 @@ import { motion } from '@/theme/effects';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useTheme } from '@/theme/useTheme';
 
+import { SheetPhaseProvider, type SheetPhaseHandle } from './SheetPhaseProvider';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 const OPEN_ANIMATION = { ...motion.springs.sheet, overshootClamping: true };
@@ -55,20 +56,29 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
   const { colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const phaseRef = useRef<SheetPhaseHandle>(null);
   useAndroidBackHandler(onClose);
 
   // A layout effect is cleaned up before the portal, which removes only a sheet already dismissed.
   useLayoutEffect(() => {
     const sheet = sheetRef.current;
+    const markClosing = () => phaseRef.current?.setPhase('closing');
     Keyboard.dismiss();
     sheet?.present();
-    return () => sheet?.dismiss(CLOSE_ANIMATION);
+    return () => {
+      markClosing();
+      sheet?.dismiss(CLOSE_ANIMATION);
+    };
   }, []);
 
   // After an unmount, a late `onClose` could close the sheet that the caller opened next.
   function handleDismiss() {
     const isMounted = sheetRef.current !== null;
     if (isMounted) onClose();
+  }
+
+  function handleSnap(snapIndex: number) {
+    if (snapIndex === 0) phaseRef.current?.setPhase('open');
   }
 
   return (
@@ -85,10 +95,13 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
       accessibilityLabel={null}
       backdropComponent={SheetBackdrop}
       containerComponent={ModalContainer}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
       {...sheetProps}
     >
-      <ThemeProvider colorScheme={colorScheme}>{children}</ThemeProvider>
+      <ThemeProvider colorScheme={colorScheme}>
+        <SheetPhaseProvider ref={phaseRef}>{children}</SheetPhaseProvider>
+      </ThemeProvider>
     </BottomSheetModal>
   );
 }

@@ -1,4 +1,5 @@
 import Animated, {
+  interpolate,
   interpolateColor,
   useAnimatedStyle,
   useDerivedValue,
@@ -10,6 +11,7 @@ import { useTheme } from '@/theme/useTheme';
 
 export const SWITCH_SIZE = { width: 50, height: 30 };
 const THUMB_SIZE = 24;
+const OFF_THUMB_SCALE = 0.7;
 const THUMB_TRAVEL = SWITCH_SIZE.width - SWITCH_SIZE.height;
 
 /** The track and thumb of a switch, for a parent that has the `switch` role. */
@@ -27,7 +29,10 @@ export function SwitchIndicator({ value }: { value: boolean }) {
   }));
   const thumbStyle = useAnimatedStyle(() => ({
     backgroundColor: interpolateColor(progress.get(), [0, 1], thumbColors),
-    transform: [{ translateX: progress.get() * THUMB_TRAVEL }],
+    transform: [
+      { translateX: progress.get() * THUMB_TRAVEL },
+      { scale: interpolate(progress.get(), [0, 1], [OFF_THUMB_SCALE, 1]) },
+    ],
   }));
 
   return (

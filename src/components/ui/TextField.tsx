@@ -3,8 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/theme/dimensions';
 
 import { AppText } from './AppText';
-import { InputBox, type ControlledInputProps } from './InputBox';
+import { InputBox } from './InputBox';
 import { useAnnouncement } from './useAnnouncement';
+import type { ControlledInputProps } from './useSheetAwareInput';
 
 interface TextFieldProps extends ControlledInputProps {
   label: string;
