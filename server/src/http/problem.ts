@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const PROBLEM_CONTENT_TYPE = 'application/problem+json';
+
 export const PROBLEM_STATUSES = {
   malformed_request: 400,
   unauthorized: 401,

@@ -22,14 +22,9 @@ export const memberInputSchema = z
       .toLowerCase()
       .max(MAX_CREDENTIAL_LENGTH)
       .check(z.email({ pattern: z.regexes.html5Email })),
-    password: z
-      .string()
-      .min(MIN_PASSWORD_LENGTH)
-      .max(MAX_CREDENTIAL_LENGTH)
-      .optional()
-      .meta({
-        description: 'Omit to keep the current password. A member without one cannot sign in',
-      }),
+    password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_CREDENTIAL_LENGTH).optional().meta({
+      description: 'Omit to keep the current password. A member without one cannot sign in',
+    }),
     displayName: nameSchema,
     clubMember: z.boolean(),
   })
