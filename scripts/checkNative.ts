@@ -108,6 +108,7 @@ function checkAutolinking(platform: Platform): string {
   return `autolinking of ${expectedPackages.length} native packages`;
 }
 
+/** For Android, the generator also writes to react-native/ReactAndroid/build in node_modules. */
 function checkCodegen(platform: Platform): string {
   const codegenDirectory = path.join(OUTPUT_DIRECTORY, `${platform}-codegen`);
   runNodeScript('react-native/scripts/generate-codegen-artifacts.js', [
