@@ -4,14 +4,23 @@ export interface MediaFormat {
   sampleRateHz?: number;
 }
 
+export interface ThemeSong {
+  category: 'tv' | 'ad' | 'film' | 'anime';
+  /** The title of the show. */
+  title: string;
+}
+
 interface CommonTrackFields {
   /** A store track has the server's id. A device track has `device:` before the system's id. */
   id: string;
   title: string;
   phoneticTitle?: string;
   artistName: string;
+  phoneticArtistName?: string;
   albumTitle: string;
+  albumArtistName?: string;
   discNumber: number;
+  /** 0 when the tag is missing. */
   trackNumber: number;
   durationMs: number;
   /** A local file for a downloaded track, so that it shows offline. */
@@ -28,8 +37,10 @@ interface CommonTrackFields {
 export interface StoreTrack extends CommonTrackFields {
   source: 'store';
   productId: string;
+  /** The product's artist, whose name is `albumArtistName`. */
   artistId: string;
   storeUrl: string;
+  themeSong?: ThemeSong;
   /** Of the downloaded file, or the best on offer while there is none. */
   format: MediaFormat;
 }
@@ -40,8 +51,16 @@ export interface DeviceTrack extends CommonTrackFields {
   systemId: string;
   uri: string;
   filePath?: string;
-  albumArtistName?: string;
 }
 
 /** A song or video clip as the library, the playlists and the player see it. */
 export type Track = StoreTrack | DeviceTrack;
+
+export function isVideoClip(track: Track): boolean {
+  return track.source === 'store' && track.format.quality === 'video';
+}
+
+/** True for a device track and for a download, even a locked one. */
+export function hasLocalFile(track: Track): boolean {
+  return track.availability !== 'notDownloaded';
+}

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { PressableRow } from '@/components/ui/PressableRow';
+import { getAlbumId } from '@/core/library/albums';
+import type { Track } from '@/core/library/track';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsCurrentTrack } from '@/hooks/useIsCurrentTrack';
+
+import { CurrentTrackIndicator } from './CurrentTrackIndicator';
+import { describeItem } from './trackLabels';
+import { TrackMenuButton } from './TrackMenuButton';
+import { TrackSummary } from './TrackSummary';
+
+interface TrackListItemProps {
+  track: Track;
+  /** Called for a playable track. A locked one opens sign-in; one without a file, its album. */
+  onPress: (track: Track) => void;
+  onMenuPress: (track: Track) => void;
+  highlight?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const TrackListItem = memo(function TrackListItem({
+  track,
+  onPress,
+  onMenuPress,
+  highlight,
+  style,
+}: TrackListItemProps) {
+  const navigation = useAppNavigation();
+  const isCurrent = useIsCurrentTrack(track.id);
+
+  function handlePress() {
+    if (track.availability === 'playable') onPress(track);
+    else if (track.availability === 'locked') navigation.navigate('SignIn');
+    else navigation.navigate('Album', { albumId: getAlbumId(track) });
+  }
+
+  return (
+    <PressableRow
+      aria-label={describeItem(track.title, track.artistName, track)}
+      aria-selected={isCurrent}
+      onPress={handlePress}
+      onLongPress={() => onMenuPress(track)}
+      trailing={<TrackMenuButton title={track.title} onPress={() => onMenuPress(track)} />}
+      style={style}
+    >
+      <TrackSummary track={track} highlight={highlight} isCurrent={isCurrent} />
+      {isCurrent && <CurrentTrackIndicator />}
+    </PressableRow>
+  );
+});

@@ -1,0 +1,3 @@
+export const SORT_ORDERS = ['title', 'artist', 'dateAdded'] as const;
+
+export type SortOrder = (typeof SORT_ORDERS)[number];

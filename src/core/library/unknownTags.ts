@@ -1,0 +1,3 @@
+export const UNKNOWN_TITLE = 'Unknown title';
+export const UNKNOWN_ARTIST_NAME = 'Unknown artist';
+export const UNKNOWN_ALBUM_TITLE = 'Unknown album';
