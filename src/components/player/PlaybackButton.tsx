@@ -1,0 +1,29 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '@/hooks/useServices';
+
+import { PlayButton, type PlayButtonAppearance } from './PlayButton';
+
+/** Plays and pauses the music. */
+export function PlaybackButton(appearance: PlayButtonAppearance) {
+  const { playbackStore, playbackController, platform } = useServices();
+  const isPlaying = useStore(playbackStore, (state) => state.isPlaying);
+  const isWaitingForData = useStore(
+    playbackStore,
+    (state) => state.status === 'loading' || state.isBuffering,
+  );
+
+  function togglePlayback() {
+    platform.haptics.trigger('light');
+    playbackController.togglePlayback();
+  }
+
+  return (
+    <PlayButton
+      {...appearance}
+      isPlaying={isPlaying}
+      isBuffering={isPlaying && isWaitingForData}
+      onPress={togglePlayback}
+    />
+  );
+}

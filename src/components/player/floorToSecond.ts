@@ -1,0 +1,3 @@
+export function floorToSecond(timeMs: number): number {
+  return Math.floor(timeMs / 1000) * 1000;
+}

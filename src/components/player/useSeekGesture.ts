@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { getProgressRatio } from './getProgressRatio';
+
+// Less than the distance at which an enclosing pager starts to scroll.
+const ACTIVATION_DISTANCE = 4;
+
+interface SeekGestureOptions {
+  trackWidth: number;
+  durationMs: number;
+  onSeek: (positionMs: number) => void;
+}
+
+/** Seeks on a tap, or once at the end of a drag. Both positions are undefined outside a drag. */
+export function useSeekGesture({ trackWidth, durationMs, onSeek }: SeekGestureOptions) {
+  const animatedDragPositionMs = useSharedValue<number | undefined>(undefined);
+  const [dragPositionMs, setDragPositionMs] = useState<number>();
+
+  const getPositionMs = (x: number) => {
+    'worklet';
+    return Math.round(getProgressRatio(x, trackWidth) * durationMs);
+  };
+
+  const resetDrag = () => {
+    animatedDragPositionMs.set(undefined);
+    setDragPositionMs(undefined);
+  };
+
+  const pan = Gesture.Pan()
+    .withTestId('seek-pan')
+    .enabled(durationMs > 0)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ x }) => {
+      const positionMs = getPositionMs(x);
+      animatedDragPositionMs.set(positionMs);
+      scheduleOnRN(setDragPositionMs, positionMs);
+    })
+    .onEnd(({ x }, isCompleted) => {
+      if (isCompleted) scheduleOnRN(onSeek, getPositionMs(x));
+      scheduleOnRN(resetDrag);
+    });
+
+  const tap = Gesture.Tap()
+    .withTestId('seek-tap')
+    .enabled(durationMs > 0)
+    .onStart(({ x }) => scheduleOnRN(onSeek, getPositionMs(x)));
+
+  return { gesture: Gesture.Race(pan, tap), dragPositionMs, animatedDragPositionMs };
+}
