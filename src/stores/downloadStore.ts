@@ -6,14 +6,19 @@ import type { DownloadedFile } from '@/core/downloads/downloadedFile';
 
 export type { DownloadedFile };
 
-export interface DownloadedProduct {
+export interface CatalogEntry {
   product: Product;
   /** All tracks of the product, downloaded or not. */
   tracks: CatalogTrack[];
+}
+
+export interface DownloadedProduct extends CatalogEntry {
   /** By track id. Never empty. */
   files: ReadonlyMap<string, DownloadedFile>;
   artworkUri?: string;
   thumbnailUri?: string;
+  /** The version of each saved cover and lyrics file, by file name. */
+  attachmentVersions: Readonly<Record<string, string>>;
 }
 
 /** Mirrors the files of `authStore.lastMemberId`. An unchanged product keeps its identity. */
@@ -37,4 +42,12 @@ export const selectBytesByQuality = memoizeByReference(({ products }: DownloadSt
 export function selectUsedBytes(state: DownloadState): number {
   const { hiRes, k320, video } = selectBytesByQuality(state);
   return hiRes + k320 + video;
+}
+
+export function selectLargestFileBytes({ products }: DownloadState): number {
+  let largestBytes = 0;
+  for (const { files } of products.values()) {
+    for (const { bytes } of files.values()) largestBytes = Math.max(largestBytes, bytes);
+  }
+  return largestBytes;
 }

@@ -1,6 +1,7 @@
 import type { DeviceAudioItem, MusicPermission } from '@/platform/deviceLibrary';
 import type { ConnectionType } from '@/platform/networkMonitor';
 
+import { createFakeDownloadSession } from './createFakeFileDownloader';
 import { createFakeDisk } from './createFakeFileStorage';
 import { createFakeKeyValueStorage } from './createFakeKeyValueStorage';
 import { createFakeSecureStore } from './createFakeSecureStore';
@@ -25,6 +26,7 @@ export function createFakePhone({
     audioItems: audioItems ?? [],
     musicPermission: musicPermission ?? (audioItems ? 'granted' : 'undetermined'),
     disk: createFakeDisk(),
+    downloadSession: createFakeDownloadSession(),
     keyValueStorage: createFakeKeyValueStorage(),
     secureStore: createFakeSecureStore(),
   };

@@ -1,0 +1,16 @@
+import type { MediaFormat } from '@/core/library/track';
+
+import type { DownloadedFile } from './downloadedFile';
+import type { Transfer } from './transfer';
+
+/** `offeredFormat` is the best format that the store has of a track. */
+export function getRequestedQuality(
+  offeredFormat: MediaFormat,
+  preferHiRes: boolean,
+): Transfer['quality'] {
+  return preferHiRes && offeredFormat.quality === 'hiRes' ? 'hiRes' : 'k320';
+}
+
+export function canUpgrade(offeredFormat: MediaFormat, file: DownloadedFile | undefined): boolean {
+  return offeredFormat.quality === 'hiRes' && file?.format.quality === 'k320';
+}

@@ -1,0 +1,120 @@
+import { coalesceCalls } from '@/core/async/coalesceCalls';
+import { getWaitReason } from '@/core/downloads/getWaitReason';
+import { hasStalled } from '@/core/downloads/hasStalled';
+import { planTransitions, type SchedulingConditions } from '@/core/downloads/planTransitions';
+import { getTask, isPending, type Transfer } from '@/core/downloads/transfer';
+import { markReceived, retryTransfer } from '@/core/downloads/transitions';
+import type { DownloadEvent } from '@/platform/fileDownloader';
+import type { ServiceContext } from '@/services/serviceContext';
+import { selectHasActiveSession } from '@/stores/authStore';
+import { observeStore } from '@/stores/observeStore';
+import { selectHasData } from '@/stores/syncState';
+import { selectTransfers, selectTransfersByTaskId } from '@/stores/transferStore';
+
+import type { DownloadRepository } from './createDownloadRepository';
+import { createGrantCache } from './createGrantCache';
+import type { TaskRegistry } from './createTaskRegistry';
+import { createTransferSteps } from './createTransferSteps';
+
+const RECONCILE_INTERVAL_MS = 1_000;
+
+function isAwaitingStep({ state }: Transfer): boolean {
+  return state.status === 'starting' || state.status === 'saving';
+}
+
+/** Events only update the transfer store. `reconcile` follows each of them and does the rest. */
+export function createTransferScheduler(
+  context: ServiceContext,
+  repository: DownloadRepository,
+  tasks: TaskRegistry,
+) {
+  const { platform, authStore, environmentStore, purchasesStore, settingsStore, transferStore } =
+    context;
+  const { putTransfers, setProgress } = transferStore.getState();
+  const grants = createGrantCache(context.memberApi);
+  const steps = createTransferSteps(context, { repository, tasks, grants });
+  const getTransfers = () => selectTransfers(transferStore.getState());
+  let lastEventAt = 0;
+  let foregroundedAt = 0;
+  let reconciledAt = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function readConditions(): SchedulingConditions {
+    const { wifiOnly } = settingsStore.getState();
+    const { connectionType } = environmentStore.getState();
+    const hasActiveSession = selectHasActiveSession(authStore.getState());
+    return {
+      now: Date.now(),
+      isWaiting: getWaitReason({ hasActiveSession, connectionType, wifiOnly }) !== undefined,
+      allowsMeteredConnection: !wifiOnly,
+      canSave: selectHasData(purchasesStore.getState()),
+    };
+  }
+
+  function retryStalledTransfers(now: number): void {
+    const { progressByTaskId } = transferStore.getState();
+    getTransfers()
+      .filter((transfer) =>
+        hasStalled(transfer, { progressByTaskId, lastEventAt, foregroundedAt }, now),
+      )
+      .forEach((transfer) => steps.recordFailure(retryTransfer(transfer, now, getTask(transfer))));
+  }
+
+  const reconcile = coalesceCalls(async () => {
+    clearTimeout(timer);
+    if (!transferStore.getState().isRestored) return grants.evictUnusedGrants([]);
+    const conditions = readConditions();
+    reconciledAt = conditions.now;
+
+    if (environmentStore.getState().isForeground) retryStalledTransfers(conditions.now);
+    const changedTransfers = planTransitions(getTransfers(), conditions);
+    putTransfers(changedTransfers);
+    changedTransfers.forEach(steps.runStep);
+
+    const transfers = getTransfers();
+    grants.evictUnusedGrants(transfers);
+    void tasks.synchronizeTasks();
+    // iOS suspends the app on the acknowledgement, so the next tasks must have been started.
+    if (!transfers.some(isAwaitingStep)) tasks.acknowledgeEndedTasks();
+    if (!conditions.isWaiting && transfers.some(isPending))
+      timer = setTimeout(reconcile, RECONCILE_INTERVAL_MS);
+  });
+
+  function handleTaskEnd(event: Extract<DownloadEvent, { type: 'complete' | 'error' }>): void {
+    tasks.recordTaskEnd(event.taskId, event.type === 'complete' ? 'complete' : 'lost');
+    void reconcile();
+    const transfer = selectTransfersByTaskId(transferStore.getState()).get(event.taskId);
+    if (transfer?.state.status !== 'running' && transfer?.state.status !== 'paused') return;
+
+    if (event.type === 'complete') putTransfers([markReceived(transfer, transfer.state.task)]);
+    else void steps.handleTaskError(transfer.state.task, event.httpStatus);
+  }
+
+  function handleDownloadEvent(event: DownloadEvent): void {
+    lastEventAt = Date.now();
+    if (event.type === 'complete' || event.type === 'error') return handleTaskEnd(event);
+
+    const receivedBytes = event.type === 'progress' ? event.receivedBytes : 0;
+    setProgress(event.taskId, { receivedBytes, updatedAt: lastEventAt });
+    // Progress replaces the timer, which Android stops in the background.
+    if (lastEventAt - reconciledAt >= RECONCILE_INTERVAL_MS) void reconcile();
+  }
+
+  function handleForegroundChange(isForeground: boolean): void {
+    if (isForeground) foregroundedAt = Date.now();
+    void reconcile();
+  }
+
+  function start(): void {
+    platform.fileDownloader.subscribe(handleDownloadEvent);
+    observeStore(transferStore, (state) => state.isRestored, reconcile);
+    observeStore(transferStore, (state) => state.transfersByProductId, reconcile);
+    observeStore(environmentStore, (state) => state.isForeground, handleForegroundChange);
+    observeStore(environmentStore, (state) => state.connectionType, reconcile);
+    observeStore(settingsStore, (state) => state.wifiOnly, reconcile);
+    observeStore(authStore, selectHasActiveSession, reconcile);
+    observeStore(purchasesStore, selectHasData, reconcile);
+  }
+
+  return { start };
+}
