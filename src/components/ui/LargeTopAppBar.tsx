@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { AppText } from './AppText';
 
@@ -23,6 +24,8 @@ interface LargeTopAppBarProps {
 
 export function LargeTopAppBar({ title, caption, actions }: LargeTopAppBarProps) {
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useWindowLayout();
+  const titleVariant = isNarrow ? 'headlineSmall' : 'headlineLarge';
   const minHeight = caption ? sizes.appBar + spacing[16] : sizes.appBar;
 
   return (
@@ -33,7 +36,7 @@ export function LargeTopAppBar({ title, caption, actions }: LargeTopAppBarProps)
             {caption}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="headlineLarge" {...BAR_TEXT_PROPS}>
+        <AppText role="heading" variant={titleVariant} {...BAR_TEXT_PROPS}>
           {title}
         </AppText>
       </View>

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { usePlatform } from '@/hooks/usePlatform';
 
 /** Has the screen reader speak `message` when it changes. iOS does not support `aria-live`. */
 export function useAnnouncement(message: string | undefined): void {
+  const { announceToScreenReader } = usePlatform();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) announceToScreenReader(message);
+  }, [announceToScreenReader, message]);
 }
