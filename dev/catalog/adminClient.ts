@@ -31,7 +31,7 @@ function buildPath(segments: string[]): string {
   return ['/admin', ...segments.map(encodeURIComponent)].join('/');
 }
 
-/** The `get` methods resolve to `undefined` for an unknown id. */
+/** The `get` methods resolve to `undefined` for an unknown or malformed id. */
 export function createAdminClient({ serverUrl, adminApiKey }: AdminClientOptions) {
   const httpClient = axios.create({
     baseURL: serverUrl,
@@ -44,7 +44,7 @@ export function createAdminClient({ serverUrl, adminApiKey }: AdminClientOptions
 
   async function getResource<Resource>(segments: string[]): Promise<Resource | undefined> {
     const { status, data } = await httpClient.get<Resource>(buildPath(segments), {
-      validateStatus: (statusCode) => statusCode === 200 || statusCode === 404,
+      validateStatus: (statusCode) => [200, 404, 422].includes(statusCode),
     });
     return status === 200 ? data : undefined;
   }

@@ -9,10 +9,15 @@ import { MEMBER_WITHOUT_PURCHASES, TEST_MEMBERS } from './testMembers';
 /** One request writes this member and none can delete it, so it can mark a complete seed. */
 const SENTINEL_MEMBER = MEMBER_WITHOUT_PURCHASES;
 
+interface CatalogSeedOptions extends SeedOptions {
+  /** Seeds an already seeded database again, as needed when the server has lost its media files. */
+  force?: boolean;
+}
+
 /** Every request is idempotent, so an interrupted seed is completed by running it again. */
-export async function seedDemoCatalog(options: SeedOptions): Promise<void> {
-  const { adminClient } = options;
-  if (await adminClient.getMember(SENTINEL_MEMBER.memberId)) return;
+export async function seedDemoCatalog(options: CatalogSeedOptions): Promise<void> {
+  const { adminClient, force } = options;
+  if (!force && (await adminClient.getMember(SENTINEL_MEMBER.memberId))) return;
 
   for (const { id, imageName, ...artist } of DEMO_ARTISTS) {
     await adminClient.putArtist(id, artist);

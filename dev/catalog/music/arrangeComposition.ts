@@ -52,7 +52,7 @@ const MELODY_VOICES: VoicesBySymbol = Object.fromEntries(
 const FIFTH_SEMITONES = 7;
 const OCTAVE_SEMITONES = 12;
 const KICK_PITCH = 33;
-const SHAKER_PITCH = 12;
+const SHAKER_PITCH = 24;
 
 function getChordVoices({ rootPitch, voicePitches }: Chord): VoicesBySymbol {
   const voices = voicePitches.map((pitch, index) => ({ pitch, pan: index % 2 ? 0.4 : -0.4 }));
