@@ -36,6 +36,11 @@ export function describeDatabaseError(
     case 'ER_ACCESS_DENIED_ERROR':
     case 'ER_DBACCESS_DENIED_ERROR':
       return [`MySQL at ${host} refused: ${error.message}.`, SETTING_HINT, ...CREATE_USER_HINT];
+    case 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED':
+      return [
+        `MySQL at ${host} needs its public key to be retrieved for a password login without TLS.`,
+        'If it runs on this machine, append ?allowPublicKeyRetrieval=true to DATABASE_URL.',
+      ];
     default:
       return [`The connection to MySQL at ${host} failed: ${error.message}`, SETTING_HINT];
   }

@@ -5,11 +5,13 @@ import { CommandError } from './CommandError';
 const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const SIGNAL_EXIT_CODE_OFFSET = 128;
 
+type CleanupTask = (context: { isInterrupted: boolean }) => Promise<unknown>;
+
 const backgroundFailures = new EventEmitter();
-const cleanupTasks: (() => Promise<unknown>)[] = [];
+const cleanupTasks: CleanupTask[] = [];
 
 /** Tasks run in reverse order of registration when the command ends, however it ends. */
-export function registerCleanup(cleanupTask: () => Promise<unknown>): void {
+export function registerCleanup(cleanupTask: CleanupTask): void {
   cleanupTasks.push(cleanupTask);
 }
 
@@ -31,8 +33,9 @@ export async function runCommand(main: () => Promise<unknown>): Promise<never> {
     main().then(() => 0),
   ]).catch(reportFailure);
 
+  const isInterrupted = exitCode === getSignalExitCode('SIGINT');
   while (cleanupTasks.length > 0) {
-    await cleanupTasks.pop()?.().catch(reportFailure);
+    await cleanupTasks.pop()?.({ isInterrupted }).catch(reportFailure);
   }
   process.exit(exitCode);
 }
@@ -40,8 +43,12 @@ export async function runCommand(main: () => Promise<unknown>): Promise<never> {
 function waitForSignal(signal: NodeJS.Signals): Promise<number> {
   return new Promise((resolve) => {
     // The listener stays: the terminal and npm both deliver Ctrl-C, and the second would end cleanup.
-    process.on(signal, () => resolve(SIGNAL_EXIT_CODE_OFFSET + constants.signals[signal]));
+    process.on(signal, () => resolve(getSignalExitCode(signal)));
   });
+}
+
+function getSignalExitCode(signal: NodeJS.Signals): number {
+  return SIGNAL_EXIT_CODE_OFFSET + constants.signals[signal];
 }
 
 function reportFailure(error: unknown): number {

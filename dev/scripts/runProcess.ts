@@ -1,8 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { CommandError } from './CommandError';
 import { ROOT_DIRECTORY } from './paths';
 import { registerCleanup } from './runCommand';
+
+const INTERRUPT_TIMEOUT_MS = 10_000;
 
 export interface ProcessOptions {
   name: string;
@@ -22,9 +25,13 @@ export async function runProcess(options: ProcessOptions): Promise<void> {
     stdio: [options.stdin ?? 'ignore', 'inherit', 'inherit'],
   });
   const exitEvent = once(childProcess, 'exit');
-  registerCleanup(() => {
-    childProcess.kill();
-    return exitEvent;
+  registerCleanup(async ({ isInterrupted }) => {
+    // Ctrl-C has reached the child too, and a second signal would abort its own cleanup.
+    if (isInterrupted) {
+      await Promise.race([exitEvent, sleep(INTERRUPT_TIMEOUT_MS)]);
+    }
+    childProcess.kill('SIGINT');
+    await exitEvent;
   });
 
   await exitEvent;
