@@ -14,3 +14,14 @@ export function getRequestedQuality(
 export function canUpgrade(offeredFormat: MediaFormat, file: DownloadedFile | undefined): boolean {
   return offeredFormat.quality === 'hiRes' && file?.format.quality === 'k320';
 }
+
+/** A product shows the format being downloaded, else its lowest on this phone, else the offered one. */
+export function getDisplayedFormat(
+  offeredFormat: MediaFormat,
+  files: readonly DownloadedFile[],
+  transferQuality: Transfer['quality'] | undefined,
+): MediaFormat {
+  if (transferQuality && offeredFormat.quality === 'hiRes') return { quality: transferQuality };
+  const lowestFile = files.find(({ format }) => format.quality === 'k320') ?? files[0];
+  return lowestFile?.format ?? offeredFormat;
+}

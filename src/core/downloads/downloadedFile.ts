@@ -27,3 +27,10 @@ export function satisfiesQuality(
 ): boolean {
   return file !== undefined && (quality === 'k320' || file.format.quality === 'hiRes');
 }
+
+export function countMissingTracks(
+  product: { trackIds: readonly string[] },
+  download: { files: ReadonlyMap<string, DownloadedFile> } | undefined,
+): number {
+  return product.trackIds.filter((trackId) => !download?.files.has(trackId)).length;
+}

@@ -73,6 +73,10 @@ export function createDownloadService(context: ServiceContext) {
     );
   }
 
+  function findFailedTransfers(filter: TransferFilter): Transfer[] {
+    return findTransfers(filter).filter((transfer) => !isPending(transfer));
+  }
+
   function buildRequest(track: CatalogTrack, priority: Transfer['priority']): TransferRequest {
     // Only an upgrade requests a track that has a file.
     const preferHiRes = settingsStore.getState().preferHiRes || getFile(track) !== undefined;
@@ -124,7 +128,7 @@ export function createDownloadService(context: ServiceContext) {
 
     /** Applies the current quality setting, so that a smaller file can follow a lack of storage. */
     retryTransfers(filter: TransferFilter): void {
-      const failedTransfers = findTransfers(filter).filter((transfer) => !isPending(transfer));
+      const failedTransfers = findFailedTransfers(filter);
       const priority = filter.productId || filter.trackId ? 'requested' : 'backlog';
       const tracks = getTracks(failedTransfers.map(({ trackId }) => trackId));
       removeTransfers(failedTransfers);
@@ -135,6 +139,8 @@ export function createDownloadService(context: ServiceContext) {
     cancelTransfers: (filter: TransferFilter) => removeTransfers(findTransfers(filter)),
 
     cancelPendingTransfers: () => removeTransfers(findTransfers({}).filter(isPending)),
+
+    clearFailedTransfers: () => removeTransfers(findFailedTransfers({})),
 
     async deleteDownloads(productIds: readonly string[]): Promise<void> {
       await memberLoad;

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Artwork } from '@/components/ui/Artwork';
+import { Badge } from '@/components/ui/Badge';
+import { INELIGIBLE_TEXT } from '@/core/downloads/describeDownloadStatus';
+import type { DownloadStatus } from '@/core/downloads/downloadStatus';
+import type { ProductDownload } from '@/hooks/useProductDownload';
+import type { ColorToken } from '@/theme/colors';
+import { sizes, spacing } from '@/theme/dimensions';
+
+import { FormatBadge } from './FormatBadge';
+import type { ProductTexts } from './productTexts';
+
+const STATUS_COLORS: Partial<Record<DownloadStatus['kind'], ColorToken>> = {
+  downloading: 'accentContent',
+  failed: 'errorContent',
+};
+
+interface ProductSummaryProps {
+  download: ProductDownload;
+  texts: ProductTexts;
+}
+
+function StatusLine({ download: { format, status }, texts }: ProductSummaryProps) {
+  if (status.kind === 'ineligible') return <Badge label={INELIGIBLE_TEXT} />;
+  return (
+    <>
+      {format && (
+        <FormatBadge format={format} variant={status.kind === 'downloaded' ? 'full' : 'short'} />
+      )}
+      {texts.statusText ? (
+        <AppText
+          variant="labelMedium"
+          color={STATUS_COLORS[status.kind] ?? 'contentSecondary'}
+          tabular
+          style={styles.statusText}
+        >
+          {texts.statusText}
+        </AppText>
+      ) : null}
+    </>
+  );
+}
+
+/** A product's cover, title, artist and download status. It fills a row and handles no presses. */
+export function ProductSummary({ download, texts }: ProductSummaryProps) {
+  const { product, thumbnailUri, status } = download;
+  const isIneligible = status.kind === 'ineligible';
+
+  return (
+    <View style={styles.summary}>
+      <Artwork uri={thumbnailUri} size={sizes.productCover} radius="medium" dimmed={isIneligible} />
+      <View style={styles.texts}>
+        <AppText
+          variant="titleSmall"
+          color={isIneligible ? 'contentSecondary' : 'contentPrimary'}
+          numberOfLines={1}
+        >
+          {product.title}
+        </AppText>
+        <AppText variant="bodySmall" color="contentSecondary" numberOfLines={1}>
+          {`${product.artistName} · ${texts.caption}`}
+        </AppText>
+        <View style={styles.statusLine}>
+          <StatusLine download={download} texts={texts} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+  },
+  texts: { flex: 1 },
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing[6],
+    rowGap: spacing[2],
+    marginTop: spacing[4],
+  },
+  statusText: { flexShrink: 1 },
+});
