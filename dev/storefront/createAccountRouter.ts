@@ -42,10 +42,13 @@ export function createAccountRouter(adminClient: AdminClient): Router {
     return (await adminClient.getMember(memberId)) ? generateMemberId() : memberId;
   }
 
-  router.get('/', async (request, response, next) => {
+  router.get('/', async (request, response) => {
     const memberId = textField.parse(request.query.memberId).trim();
     if (!memberId) return renderAccount(response, { isSaved: 'saved' in request.query });
-    if (!(await adminClient.getMember(memberId))) return next();
+    if (!(await adminClient.getMember(memberId))) {
+      const message = `No account has the member ID “${memberId}”. Go back and check it.`;
+      return response.status(404).render('error', { title: 'Member not found', message });
+    }
     setShopper(response, memberId);
     response.redirect('/account');
   });
