@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { SORT_ORDERS } from '@/core/library/sortOrder';
+import { SORT_ORDERS, type SortOrder } from '@/core/library/sortOrder';
 import { hasLocalFile, type Track } from '@/core/library/track';
 import { getAudioTracks, type TrackSources } from '@/core/library/trackSources';
 
@@ -9,11 +9,12 @@ import type { PersistedFields } from './persistence/createPersistence';
 
 const savedLibrarySchema = z.object({
   musicPermission: z.enum(['undetermined', 'granted', 'denied', 'blocked']),
-  songSortOrder: z.enum(SORT_ORDERS),
-  albumSortOrder: z.enum(SORT_ORDERS),
+  sortOrders: z.record(z.enum(['songs', 'albums', 'artists']), z.enum(SORT_ORDERS)),
 });
 
 type SavedLibraryFields = z.infer<typeof savedLibrarySchema>;
+
+export type LibraryTab = keyof SavedLibraryFields['sortOrders'];
 
 export interface LibraryState extends SavedLibraryFields {
   /** The downloads were scanned and the device was queried. */
@@ -27,16 +28,18 @@ export interface LibraryState extends SavedLibraryFields {
   songs: Track[];
   /** Changes no state when the tracks are the same objects as before. */
   updateSources(changes: Partial<TrackSources>): void;
-}
-
-function reuseIfUnchanged<Tracks extends readonly Track[]>(previous: Tracks, next = previous) {
-  const isUnchanged =
-    next === previous ||
-    (next.length === previous.length && next.every((track, index) => track === previous[index]));
-  return isUnchanged ? previous : next;
+  setSortOrder(tab: LibraryTab, sortOrder: SortOrder): void;
 }
 
 function applySourceChanges(state: LibraryState, changes: Partial<TrackSources>) {
+  function reuseIfUnchanged<Tracks extends readonly Track[]>(current: Tracks, next = current) {
+    const isUnchanged =
+      next === current ||
+      (next.length === current.length &&
+        next.every((track) => state.tracksById.get(track.id) === track));
+    return isUnchanged ? current : next;
+  }
+
   const previous = state.sources;
   const deviceTracks = reuseIfUnchanged(previous.deviceTracks, changes.deviceTracks);
   const storeTracks = reuseIfUnchanged(previous.storeTracks, changes.storeTracks);
@@ -54,12 +57,13 @@ export function createLibraryStore() {
     isLoaded: false,
     deviceQueryStatus: 'pending',
     musicPermission: 'undetermined',
-    songSortOrder: 'title',
-    albumSortOrder: 'title',
+    sortOrders: { songs: 'title', albums: 'title', artists: 'artist' },
     sources: { deviceTracks: [], storeTracks: [] },
     tracksById: new Map(),
     songs: [],
     updateSources: (changes) => set((state) => applySourceChanges(state, changes)),
+    setSortOrder: (tab, sortOrder) =>
+      set(({ sortOrders }) => ({ sortOrders: { ...sortOrders, [tab]: sortOrder } })),
   }));
 }
 
@@ -67,9 +71,5 @@ export const persistedLibrary: PersistedFields<LibraryState, SavedLibraryFields>
   key: 'library',
   version: 1,
   schema: savedLibrarySchema,
-  selectFields: ({ musicPermission, songSortOrder, albumSortOrder }) => ({
-    musicPermission,
-    songSortOrder,
-    albumSortOrder,
-  }),
+  selectFields: ({ musicPermission, sortOrders }) => ({ musicPermission, sortOrders }),
 };

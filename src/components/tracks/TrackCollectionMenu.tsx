@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { AddToPlaylistSheet } from '@/components/playlists/AddToPlaylistSheet';
 import { OverflowMenu, type OverflowMenuItem } from '@/components/ui/OverflowMenu';
-import type { Track } from '@/core/library/track';
+import { getPlayableTrackIds, type Track } from '@/core/library/track';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useShowSnackbar';
 
@@ -20,7 +20,7 @@ interface TrackCollectionMenuProps {
 function useQueueMenuItems(tracks: readonly Track[]): OverflowMenuItem[] {
   const { playbackController } = useServices();
   const showSnackbar = useShowSnackbar();
-  const trackIds = tracks.filter((track) => track.availability === 'playable').map(({ id }) => id);
+  const trackIds = getPlayableTrackIds(tracks);
 
   function playNext() {
     playbackController.playNext(trackIds);

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { PressableRow } from '@/components/ui/PressableRow';
 import { getAlbumId } from '@/core/library/albums';
@@ -18,7 +17,8 @@ interface TrackListItemProps {
   onPress: (track: Track) => void;
   onMenuPress: (track: Track) => void;
   highlight?: string;
-  style?: StyleProp<ViewStyle>;
+  /** Called for every press of the row, whatever the track's availability. */
+  onOpen?: () => void;
 }
 
 export const TrackListItem = memo(function TrackListItem({
@@ -26,12 +26,13 @@ export const TrackListItem = memo(function TrackListItem({
   onPress,
   onMenuPress,
   highlight,
-  style,
+  onOpen,
 }: TrackListItemProps) {
   const navigation = useAppNavigation();
   const isCurrent = useIsCurrentTrack(track.id);
 
   function handlePress() {
+    onOpen?.();
     if (track.availability === 'playable') onPress(track);
     else if (track.availability === 'locked') navigation.navigate('SignIn');
     else navigation.navigate('Album', { albumId: getAlbumId(track) });
@@ -44,7 +45,6 @@ export const TrackListItem = memo(function TrackListItem({
       onPress={handlePress}
       onLongPress={() => onMenuPress(track)}
       trailing={<TrackMenuButton title={track.title} onPress={() => onMenuPress(track)} />}
-      style={style}
     >
       <TrackSummary track={track} highlight={highlight} isCurrent={isCurrent} />
       {isCurrent && <CurrentTrackIndicator />}

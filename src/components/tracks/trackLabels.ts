@@ -14,3 +14,10 @@ export function describeItem(title: string, artistName: string, track: Track): s
     .filter(Boolean)
     .join(', ');
 }
+
+const SHOW_CATEGORY_LABELS = { tv: 'TV', ad: 'Ad', film: 'Film', anime: 'Anime' };
+
+export function describeThemeSong(track: Track): string | undefined {
+  if (track.source !== 'store' || !track.themeSong) return undefined;
+  return `Theme from “${track.themeSong.title}” · ${SHOW_CATEGORY_LABELS[track.themeSong.category]}`;
+}

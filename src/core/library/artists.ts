@@ -17,6 +17,7 @@ export interface LibraryArtist {
   albums: Album[];
   /** The credited songs on this phone, in album order. */
   songs: Track[];
+  addedAt: number;
 }
 
 /** The tracks of one album that count as one artist's. */
@@ -56,6 +57,7 @@ function createArtist([id, credits]: [string, NonEmptyArray<Credit>]): LibraryAr
       .find((artistId) => artistId !== undefined),
     albums: credits.map((credit) => credit.album),
     songs: credits.flatMap((credit) => credit.tracks).filter(hasLocalFile),
+    addedAt: credits[0].album.addedAt,
   };
 }
 
@@ -72,4 +74,9 @@ export const getLocalArtists = memoizeByReference((sources: TrackSources) =>
 
 export function findArtist(sources: TrackSources, artistName: string): LibraryArtist | undefined {
   return indexById(getAllArtists(sources)).get(getNameKey(artistName));
+}
+
+/** Returns a track of the first album that has a cover, to stand in for an artist image. */
+export function findCoverTrack(albums: Album[]): Track | undefined {
+  return albums.find((album) => album.primaryTrack.artworkUri)?.primaryTrack;
 }

@@ -4,6 +4,7 @@ import { getNameKey } from './getNameKey';
 import type { DeviceTrack } from './track';
 import { UNKNOWN_ALBUM_TITLE } from './unknownTags';
 
+const MIN_COMPILATION_TRACK_COUNT = 4;
 const MIN_COMPILATION_ARTIST_COUNT = 4;
 const MAX_COMPILATION_TRACKS_PER_ARTIST = 2;
 const DISC_DIRECTORY_AND_FILE_NAME_PATTERN = /(\/(cd|dis[ck])\s*\d+)?\/[^/]*$/i;
@@ -49,6 +50,7 @@ function isNumberedWithoutGaps(tracks: DeviceTrack[]): boolean {
 function isOneAlbum(tracks: TrackGroup): boolean {
   const artistCount = countDistinct(tracks, getAlbumArtistKey);
   if (artistCount === 1) return true;
+  if (tracks.length < MIN_COMPILATION_TRACK_COUNT) return false;
   if (tracks[0].albumTitle === UNKNOWN_ALBUM_TITLE || hasConflictingTags(tracks)) return false;
   const hasManyArtists =
     artistCount >= MIN_COMPILATION_ARTIST_COUNT &&

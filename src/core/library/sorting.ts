@@ -41,6 +41,11 @@ const ALBUM_SORTERS = {
   dateAdded: createDateSorter<Album>(),
 };
 
+const sortArtistsByDate = createDateSorter<LibraryArtist>();
+const sortArtistsByName = createNameSorter<LibraryArtist>((artist) =>
+  getNameSortKey(artist.phoneticName ?? artist.name),
+);
+
 export function sortSongs(songs: readonly Track[], sortOrder: SortOrder) {
   return SONG_SORTERS[sortOrder](songs);
 }
@@ -49,6 +54,6 @@ export function sortAlbums(albums: readonly Album[], sortOrder: SortOrder) {
   return ALBUM_SORTERS[sortOrder](albums);
 }
 
-export const sortArtists = createNameSorter<LibraryArtist>((artist) =>
-  getNameSortKey(artist.phoneticName ?? artist.name),
-);
+export function sortArtists(artists: readonly LibraryArtist[], sortOrder: SortOrder) {
+  return sortOrder === 'dateAdded' ? sortArtistsByDate(artists) : sortArtistsByName(artists);
+}

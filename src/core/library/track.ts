@@ -64,3 +64,11 @@ export function isVideoClip(track: Track): boolean {
 export function hasLocalFile(track: Track): boolean {
   return track.availability !== 'notDownloaded';
 }
+
+export function isPlayable(track: Track): boolean {
+  return track.availability === 'playable';
+}
+
+export function getPlayableTrackIds(tracks: readonly Track[]): string[] {
+  return tracks.filter(isPlayable).map((track) => track.id);
+}

@@ -33,3 +33,11 @@ export function getOfferedLetters(usedLetters: string[]): string[] {
   const hasKana = usedLetters.some((letter) => letter in KANA_BY_ROW);
   return hasKana ? INDEX_LETTERS : [...LATIN_LETTERS, OTHER_LETTER];
 }
+
+/** Splits `letters` into at most `maxSlotCount` equal runs, for an index too short to show all. */
+export function distributeLetters(letters: string[], maxSlotCount: number): string[][] {
+  const runLength = Math.ceil(letters.length / maxSlotCount);
+  return Array.from({ length: Math.ceil(letters.length / runLength) }, (_, slotIndex) =>
+    letters.slice(slotIndex * runLength, (slotIndex + 1) * runLength),
+  );
+}

@@ -1,0 +1,105 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Lock from 'lucide-react-native/icons/lock';
+import { StyleSheet, View } from 'react-native';
+
+import { FormatBadge } from '@/components/downloads/FormatBadge';
+import { ProductDownloadControl } from '@/components/downloads/ProductDownloadControl';
+import { CollectionHeader } from '@/components/tracks/CollectionHeader';
+import { SourceIcon } from '@/components/tracks/SourceIcon';
+import { describeThemeSong, SOURCE_LABELS } from '@/components/tracks/trackLabels';
+import { AppText } from '@/components/ui/AppText';
+import { Artwork } from '@/components/ui/Artwork';
+import { getTouchTargetStyle } from '@/components/ui/getTouchTargetStyle';
+import { Icon } from '@/components/ui/Icon';
+import { InlineBanner } from '@/components/ui/InlineBanner';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { formatTrackSummary } from '@/core/format/formatTrackSummary';
+import type { Album } from '@/core/library/albums';
+import { getStoreArtistId } from '@/core/library/artists';
+import { hasLocalFile } from '@/core/library/track';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { sizes, spacing } from '@/theme/dimensions';
+
+const ARTIST_LINK_HEIGHT = 20;
+
+interface AlbumHeaderProps {
+  album: Album;
+  canPlay: boolean;
+  onPlay: (options: { shuffle: boolean }) => void;
+}
+
+function ArtistLink({ album: { artistName, primaryTrack } }: { album: Album }) {
+  const navigation = useAppNavigation();
+  const artistId = getStoreArtistId(primaryTrack, artistName);
+  return (
+    <PressableScale
+      role="link"
+      onPress={() => navigation.navigate('Artist', { artistName, artistId })}
+      style={[styles.line, getTouchTargetStyle({ height: ARTIST_LINK_HEIGHT })]}
+    >
+      <AppText variant="titleSmall" numberOfLines={2} style={styles.text}>
+        {artistName}
+      </AppText>
+      <Icon icon={ChevronRight} size={sizes.iconInline} />
+    </PressableScale>
+  );
+}
+
+export function AlbumHeader({ album, ...playbackProps }: AlbumHeaderProps) {
+  const navigation = useAppNavigation();
+  const track = album.primaryTrack;
+  const isLocked = track.availability === 'locked';
+  const themeSongText = describeThemeSong(track);
+
+  return (
+    <>
+      <CollectionHeader
+        {...playbackProps}
+        title={album.title}
+        artwork={
+          <Artwork uri={track.artworkUri} size="fill" radius="large" shadow="elevationCover" />
+        }
+        extraAction={
+          track.source === 'store' &&
+          !isLocked && (
+            <ProductDownloadControl productId={track.productId} size={sizes.touchTarget} />
+          )
+        }
+      >
+        <ArtistLink album={album} />
+        <View style={[styles.line, styles.summary]}>
+          <SourceIcon source={track.source} />
+          <AppText variant="bodySmall" color="contentSecondary" style={styles.text}>
+            {SOURCE_LABELS[track.source]} · {formatTrackSummary(album.tracks)}
+          </AppText>
+        </View>
+        {track.source === 'store' && (
+          <View style={[styles.line, styles.badge]}>
+            <FormatBadge format={track.format} variant={hasLocalFile(track) ? 'full' : 'short'} />
+          </View>
+        )}
+      </CollectionHeader>
+      {themeSongText ? (
+        <InlineBanner icon={Clapperboard} message={themeSongText} style={styles.banner} />
+      ) : null}
+      {isLocked && (
+        <InlineBanner
+          icon={Lock}
+          message="Sign in to play your purchases"
+          action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
+  text: { flexShrink: 1 },
+  // The artist link's touch target extends under this line.
+  summary: { pointerEvents: 'none' },
+  badge: { marginTop: spacing[6] },
+  banner: { marginHorizontal: spacing.screenMargin, marginVertical: spacing[4] },
+});

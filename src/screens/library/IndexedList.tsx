@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import {
+  findSectionByItemIndex,
+  type LetterSection,
+  type SortedList,
+} from '@/core/library/sortedList';
+import { spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
+
+import { gridStyles } from './albumGrid';
+import { LetterIndex } from './LetterIndex';
+
+export interface IndexedListProps<Item> {
+  list: SortedList<Item>;
+  header: ReactElement;
+  /** More than one column makes a grid, which has no letter headers. */
+  columnCount?: number;
+  renderItem: (item: Item) => ReactElement;
+}
+
+function LetterHeader({ letter }: { letter: string }) {
+  return (
+    <AppText role="heading" variant="labelMedium" color="contentSecondary" style={styles.letter}>
+      {letter}
+    </AppText>
+  );
+}
+
+/** A list with letter headers and the letter index, where `list` has sections. */
+export function IndexedList<Item extends { id: string }>({
+  list: { items, sections },
+  header,
+  columnCount = 1,
+  renderItem,
+}: IndexedListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const contentStyle = useListContentStyle();
+  const [scrolledLetter, setScrolledLetter] = useState<string>();
+  const currentSection = sections.find(({ letter }) => letter === scrolledLetter) ?? sections[0];
+  const isGrid = columnCount > 1;
+
+  function updateScrolledLetter() {
+    const itemIndex = listRef.current?.getFirstVisibleIndex() ?? 0;
+    setScrolledLetter(findSectionByItemIndex(sections, itemIndex + columnCount - 1)?.letter);
+  }
+
+  function scrollToSection({ letter, startIndex }: LetterSection) {
+    setScrolledLetter(letter);
+    // Without the offset, rounding can leave the previous section's last row as the first visible.
+    void listRef.current?.scrollToIndex({ index: startIndex, viewOffset: 1, animated: false });
+  }
+
+  function renderRow(item: Item, index: number) {
+    const startingSection = sections.find((section) => section.startIndex === index);
+    return (
+      <View style={currentSection && styles.rowBesideIndex}>
+        {startingSection && <LetterHeader letter={startingSection.letter} />}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  return (
+    <View style={layoutStyles.fill}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        numColumns={columnCount}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (isGrid ? renderItem(item) : renderRow(item, index))}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={isGrid && gridStyles.fullWidth}
+        contentContainerStyle={[contentStyle, isGrid && gridStyles.grid]}
+        showsVerticalScrollIndicator={!currentSection}
+        onScroll={updateScrolledLetter}
+      />
+      {currentSection && (
+        <LetterIndex
+          sections={sections}
+          currentSection={currentSection}
+          onSelect={scrollToSection}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowBesideIndex: { paddingRight: spacing[10] },
+  letter: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing[8] },
+});
