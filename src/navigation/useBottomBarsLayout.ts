@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useCurrentTrack } from '@/hooks/useCurrentTrack';
+import { useHasQueue } from '@/hooks/useHasQueue';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { sizes, spacing } from '@/theme/dimensions';
 import { useWindowLayout } from '@/theme/useWindowLayout';
@@ -18,11 +18,11 @@ export function useBottomBarsLayout(stackRouteName: string) {
   const insets = useSafeAreaInsets();
   const { isTablet, hasPlayerPane } = useWindowLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasCurrentTrack = useCurrentTrack() !== undefined;
+  const hasQueue = useHasQueue();
 
   const hasNavigationBar = stackRouteName === 'Tabs' && !isTablet && !isKeyboardVisible;
   const hasMiniPlayer =
-    hasCurrentTrack &&
+    hasQueue &&
     !hasPlayerPane &&
     !isKeyboardVisible &&
     !ROUTES_WITHOUT_MINI_PLAYER.has(stackRouteName);
