@@ -51,7 +51,7 @@ export function createPlaybackController(
 
   return {
     ...createQueueCommands(context, queuePlayer),
-    ...createSleepTimer(context, queuePlayer),
+    ...createSleepTimer(context, trackPlayer, queuePlayer),
     play,
     pause,
     /** Loads a failed track again, at the position at which it failed. */

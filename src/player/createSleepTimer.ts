@@ -4,6 +4,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import type { SleepTimer } from '@/stores/playbackStore';
 
 import type { QueuePlayer } from './createQueuePlayer';
+import type { TrackPlayer } from './createTrackPlayer';
 
 /** A number of minutes, the end of the current track, or no timer. */
 export type SleepTimerSetting = number | 'endOfTrack' | undefined;
@@ -14,32 +15,41 @@ function convertToSleepTimer(setting: SleepTimerSetting): SleepTimer | undefined
   return { kind: 'minutes', minutes: setting, endsAt: Date.now() + minutesToMilliseconds(setting) };
 }
 
+function hasExpired(sleepTimer: SleepTimer | undefined): boolean {
+  return sleepTimer?.kind === 'minutes' && Date.now() >= sleepTimer.endsAt;
+}
+
 /** Pauses when a timer's minutes are over. The end of a track is handled with the `end` event. */
 export function createSleepTimer(
-  { playbackStore, progressStore }: ServiceContext,
+  { playbackStore }: ServiceContext,
+  trackPlayer: TrackPlayer,
   queuePlayer: QueuePlayer,
 ) {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  function expireDueTimer(): void {
-    const { sleepTimer } = playbackStore.getState();
-    if (sleepTimer?.kind !== 'minutes' || Date.now() < sleepTimer.endsAt) return;
-    playbackStore.setState({ sleepTimer: undefined });
+  function setSleepTimer(setting: SleepTimerSetting): void {
+    const sleepTimer = convertToSleepTimer(setting);
+    playbackStore.setState({ sleepTimer });
+    clearTimeout(timeoutId);
+    if (sleepTimer?.kind === 'minutes') {
+      timeoutId = setTimeout(pauseIfExpired, sleepTimer.endsAt - Date.now());
+    }
+  }
+
+  function pauseIfExpired(): void {
+    if (!hasExpired(playbackStore.getState().sleepTimer)) return;
+    setSleepTimer(undefined);
     queuePlayer.setPlaying(false);
   }
 
-  // The timeout does not run with the screen off. Progress also changes just before a resume, which
-  // discards a timer that expired during the pause.
-  progressStore.subscribe(expireDueTimer);
+  // With the screen off, the timeout does not run.
+  trackPlayer.subscribe((event) => {
+    if (event.type === 'progress') pauseIfExpired();
+  });
+  // A timer that expired during a pause must not stop the playback that follows.
+  playbackStore.subscribe(({ sleepTimer }, previousState) => {
+    if (!previousState.isPlaying && hasExpired(sleepTimer)) setSleepTimer(undefined);
+  });
 
-  return {
-    setSleepTimer(setting: SleepTimerSetting): void {
-      const sleepTimer = convertToSleepTimer(setting);
-      playbackStore.setState({ sleepTimer });
-      clearTimeout(timeoutId);
-      if (sleepTimer?.kind === 'minutes') {
-        timeoutId = setTimeout(expireDueTimer, sleepTimer.endsAt - Date.now());
-      }
-    },
-  };
+  return { setSleepTimer };
 }

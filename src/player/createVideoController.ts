@@ -105,6 +105,7 @@ export function createVideoController(
 
   return {
     play,
+    pause,
     seekTo,
     seekBy: (offsetMs: number) => seekTo(videoStore.getState().positionMs + offsetMs),
     togglePlayback: () => setPlaying(!videoStore.getState().isPlaying),

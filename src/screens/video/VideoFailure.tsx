@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import VideoOff from 'lucide-react-native/icons/video-off';
+
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { StatusView } from '@/components/ui/StatusView';
+import type { Track } from '@/core/library/track';
+import { useServices } from '@/hooks/useServices';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { VideoAppBar } from './VideoAppBar';
+
+export function VideoFailure({ clip }: { clip: Track | undefined }) {
+  const navigation = useNavigation<ScreenProps<'Video'>['navigation']>();
+  const { videoController } = useServices();
+  const remedy =
+    clip?.availability === 'playable'
+      ? {
+          message: 'Something went wrong while playing it.',
+          action: { label: 'Retry', icon: RotateCw, onPress: videoController.play },
+        }
+      : {
+          message: 'Download it again to watch it.',
+          action: { label: 'Go to Purchases', onPress: () => navigation.popTo('Purchases') },
+        };
+
+  return (
+    <>
+      <VideoAppBar clip={clip} />
+      <ScreenScrollView>
+        <StatusView kind="error" icon={VideoOff} title="Can't play this video" {...remedy} />
+      </ScreenScrollView>
+    </>
+  );
+}
