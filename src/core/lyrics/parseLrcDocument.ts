@@ -1,0 +1,41 @@
+import { buildSyncedLines } from './buildSyncedLines';
+import type { LyricLine, Lyrics } from './lyrics';
+import { parseLrcLine, type LrcLine } from './parseLrcLine';
+
+const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
+const OFFSET_TAG_PATTERN = /\[offset: *([+-]?\d{1,9}) *\]/i;
+/** A capitalized key, as in `[Chorus: Mika]`, is a section label. A value may hold brackets. */
+const METADATA_TAGS_PATTERN =
+  /^(?:\[(?![A-Z][a-z]{2})[A-Za-z#]+:[^[\]]*(?:\[[^[\]]*\][^[\]]*)*\]\s*)+/;
+
+function splitIntoLyricLines(text: string): string[] {
+  return text.split(LINE_BREAK_PATTERN).flatMap((sourceLine) => {
+    // Trimming also removes a byte order mark.
+    const trimmedLine = sourceLine.trim();
+    const lyricLine = trimmedLine.replace(METADATA_TAGS_PATTERN, '');
+    const isOnlyMetadata = lyricLine === '' && trimmedLine !== '';
+    return isOnlyMetadata ? [] : lyricLine;
+  });
+}
+
+function hasNonZeroTime({ startTimesMs, words }: LrcLine): boolean {
+  return startTimesMs.some((startMs) => startMs > 0) || words.some((word) => word.startMs > 0);
+}
+
+/** Keeps one empty line between stanzas. */
+function buildUnsyncedLines(lrcLines: LrcLine[]): LyricLine[] {
+  const lines = lrcLines
+    .filter(({ text }, index) => text || lrcLines[index - 1]?.text)
+    .map(({ text }) => ({ startMs: 0, text }));
+  return lines.at(-1)?.text === '' ? lines.slice(0, -1) : lines;
+}
+
+/** Reads LRC or plain text, in the forms that docs/lyrics.md lists. It never throws. */
+export function parseLrcDocument(text: string): Lyrics {
+  const lrcLines = splitIntoLyricLines(text).map(parseLrcLine);
+  if (!lrcLines.some(hasNonZeroTime)) {
+    return { isSynced: false, lines: buildUnsyncedLines(lrcLines) };
+  }
+  const offsetMs = Number(OFFSET_TAG_PATTERN.exec(text)?.[1] ?? 0);
+  return { isSynced: true, lines: buildSyncedLines(lrcLines, offsetMs) };
+}

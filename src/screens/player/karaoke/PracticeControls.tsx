@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Stepper } from '@/components/ui/Stepper';
+import { useServices } from '@/hooks/useServices';
+import { LYRIC_OFFSET_RANGE_MS, selectOffsetMs } from '@/stores/lyricsStore';
+import { spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { useWindowLayout } from '@/theme/useWindowLayout';
+
+import { LoopButton } from './LoopButton';
+import { PracticeTile } from './PracticeTile';
+
+const RATE_RANGE = { minimum: 0.5, maximum: 1.5, step: 0.1 };
+const STEPPER_MAX_WIDTH = 160;
+
+function formatOffset(offsetMs: number): string {
+  const secondsText = `${(Math.abs(offsetMs) / 1000).toFixed(1)} s`;
+  if (offsetMs === 0) return secondsText;
+  return `${offsetMs > 0 ? '+' : '−'}${secondsText}`;
+}
+
+function SpeedControl() {
+  const { playbackStore, playbackController } = useServices();
+  const rate = useStore(playbackStore, (state) => state.rate);
+  return (
+    <PracticeTile title="Speed" style={layoutStyles.fill}>
+      <Stepper
+        {...RATE_RANGE}
+        label="speed"
+        value={rate}
+        valueText={`${rate.toFixed(1)}×`}
+        onValueChange={playbackController.setRate}
+        style={styles.stepper}
+      />
+    </PracticeTile>
+  );
+}
+
+function OffsetControl() {
+  const { lyricsStore } = useServices();
+  const offsetMs = useStore(lyricsStore, selectOffsetMs);
+  return (
+    <PracticeTile title="Offset" style={styles.offsetTile}>
+      <Stepper
+        {...LYRIC_OFFSET_RANGE_MS}
+        label="offset"
+        value={offsetMs}
+        valueText={formatOffset(offsetMs)}
+        onValueChange={lyricsStore.getState().setOffsetMs}
+        style={styles.stepper}
+      />
+    </PracticeTile>
+  );
+}
+
+/** The loop and the offset need line times. The speed stays, since it carries over between tracks. */
+export function PracticeControls({ isSynced }: { isSynced: boolean }) {
+  const { isNarrow, fontScale } = useWindowLayout();
+  return (
+    <View style={[styles.controls, isNarrow && styles.narrowControls]}>
+      <SpeedControl />
+      {isSynced && <LoopButton compact={isNarrow || fontScale > 1} />}
+      {isSynced && <OffsetControl />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', gap: spacing[8], paddingHorizontal: spacing.playerMargin },
+  narrowControls: { gap: spacing[6], paddingHorizontal: spacing[8] },
+  // The offset's text is longer than the speed's.
+  offsetTile: { flex: 1.15 },
+  stepper: { flex: 1, maxWidth: STEPPER_MAX_WIDTH },
+});
