@@ -6,6 +6,8 @@ import { findTab } from '@/navigation/tabs';
 import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestAppOptions } from './launchTestApp';
 
+const FRAME_DURATION_MS = 16;
+
 interface RenderOptions extends TestAppOptions {
   /** The tab or stack route to open. */
   route?: string;
@@ -20,11 +22,13 @@ function buildNavigationState(name: string, params?: object) {
 }
 
 /** Runs `action`, then lets the services and React finish the work that it caused. */
-export function actAndFlush(action: () => unknown = () => {}) {
-  return act(async () => {
+export async function actAndFlush(action: () => unknown = () => {}) {
+  await act(async () => {
     await action();
     await flushPromises();
   });
+  // A sheet mounts its content in the frame after it was opened.
+  await act(async () => jest.advanceTimersByTime(FRAME_DURATION_MS));
 }
 
 export function pressElement(element: Parameters<typeof fireEvent.press>[0]) {

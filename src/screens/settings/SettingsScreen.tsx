@@ -1,10 +1,47 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { LargeTopAppBar } from '@/components/ui/LargeTopAppBar';
 import { Screen } from '@/components/ui/Screen';
-import { TopAppBar } from '@/components/ui/TopAppBar';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePlatform } from '@/hooks/usePlatform';
+import { spacing } from '@/theme/dimensions';
+
+import { AccountPreferences } from './AccountPreferences';
+import { DisplayPreferences } from './DisplayPreferences';
+import { DownloadPreferences } from './DownloadPreferences';
+import { PreferenceGroup } from './PreferenceGroup';
+import { NavigationRow } from './PreferenceRow';
 
 export function SettingsScreen() {
+  const { appVersion } = usePlatform();
+  const { navigate } = useAppNavigation();
+
   return (
     <Screen>
-      <TopAppBar title="Settings" />
+      <LargeTopAppBar title="Settings" />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <AccountPreferences />
+        <DownloadPreferences />
+        <DisplayPreferences />
+        <PreferenceGroup title="About">
+          <NavigationRow
+            icon={FileText}
+            label="Font licence"
+            onPress={() => navigate('Licences')}
+          />
+        </PreferenceGroup>
+        <AppText variant="labelMedium" color="contentSecondary" centered style={styles.version}>
+          Otodana {appVersion}
+        </AppText>
+      </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing[4] },
+  version: { marginTop: spacing[20] },
+});
