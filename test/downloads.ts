@@ -1,7 +1,11 @@
+import type { Transfer, TransferTask } from '@/core/downloads/transfer';
 import { RETRY_DELAYS_MS } from '@/core/downloads/transitions';
+import type { ConnectionType } from '@/platform/networkMonitor';
+import type { Settings } from '@/stores/settingsStore';
 import { selectTransfers } from '@/stores/transferStore';
 
-import { buildProduct } from './factories';
+import { buildAccount, buildProduct } from './factories';
+import type { BodyMode } from './fakes/createFakeFileDownloader';
 import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestAppOptions } from './launchTestApp';
 
@@ -44,4 +48,68 @@ export function listTransferStates({ transferStore }: TestApp) {
 
 export function getDownload({ downloadStore }: TestApp, productId = 'product-1') {
   return downloadStore.getState().products.get(productId);
+}
+
+export function buildTask(fields: Partial<TransferTask> = {}): TransferTask {
+  return {
+    id: 'task-1',
+    bytes: 1_000,
+    format: { quality: 'hiRes' },
+    productType: 'hiResSingle',
+    grantedAt: 0,
+    allowsMeteredConnection: false,
+    ...fields,
+  };
+}
+
+export function buildTransfer(fields: Partial<Transfer> = {}): Transfer {
+  return {
+    trackId: 'product-1-1',
+    productId: 'product-1',
+    quality: 'hiRes',
+    priority: 'requested',
+    queuePosition: 0,
+    failureCount: 0,
+    nextAttemptAt: 0,
+    state: { status: 'queued' },
+    ...fields,
+  };
+}
+
+/** Launches the app with `product-1` downloaded, or as far as `bodyMode` lets it get. */
+export async function launchWithDownload(
+  bodyMode: BodyMode = 'complete',
+  options: TestAppOptions = {},
+) {
+  const app = await launchMemberApp(options);
+  app.platform.fileDownloader.setBodyMode(bodyMode);
+  await downloadProduct(app);
+  return app;
+}
+
+export async function setBodyMode(app: TestApp, mode: BodyMode, trackId?: string) {
+  app.platform.fileDownloader.setBodyMode(mode, trackId);
+  await flushPromises();
+}
+
+export async function setConnectionType(app: TestApp, connectionType: ConnectionType) {
+  app.platform.networkMonitor.setConnectionType(connectionType);
+  await flushPromises();
+}
+
+export async function updateSettings(app: TestApp, changes: Partial<Settings>) {
+  app.settingsStore.getState().updateSettings(changes);
+  await flushPromises();
+}
+
+export async function refreshPurchases(app: TestApp) {
+  await app.purchasesService.refresh();
+  await flushPromises();
+}
+
+export async function switchMember(app: TestApp, memberId: string) {
+  await app.sessionService.signOut();
+  app.server.data.account = buildAccount({ memberId });
+  await app.signInService.signIn();
+  await flushPromises();
 }

@@ -44,7 +44,7 @@ function DeleteAllConfirmation({ onDeleted, onClose }: DeleteAllConfirmationProp
       visible
       title="Delete all downloads?"
       message={`This frees ${freedSize}. Your playlists stay, and you can download your purchases again.${keptNote}`}
-      confirmLabel="Delete all downloads"
+      confirmLabel="Delete"
       onConfirm={deleteReplaceable}
       onClose={onClose}
     />

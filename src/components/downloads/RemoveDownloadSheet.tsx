@@ -29,7 +29,7 @@ export function RemoveDownloadSheet({
       visible
       title="Remove download?"
       message={`Removing “${product.title}” frees ${formatBytes(sumBytes(files.values()))}. You can download it again from Purchases.`}
-      confirmLabel="Remove download"
+      confirmLabel="Remove"
       onConfirm={() => void downloadService.deleteDownloads([productId])}
       onClose={onClose}
     />

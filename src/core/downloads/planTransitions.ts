@@ -1,5 +1,5 @@
 import { isPending, type Transfer } from './transfer';
-import { pauseTransfer, requeueTransfer, runTransfer } from './transitions';
+import { isInBackoff, pauseTransfer, requeueTransfer, runTransfer } from './transitions';
 
 // JavaScript may be suspended in the background, so the operating system gets work in advance.
 export const MAX_ACTIVE_TRANSFERS = 20;
@@ -21,7 +21,7 @@ function selectActiveTransfers(
   { now, isWaiting }: SchedulingConditions,
 ): Transfer[] {
   if (isWaiting) return [];
-  const due = transfers.filter((transfer) => isPending(transfer) && transfer.nextAttemptAt <= now);
+  const due = transfers.filter((transfer) => isPending(transfer) && !isInBackoff(transfer, now));
   const requested = due.filter(({ priority }) => priority === 'requested');
   const backlog = due.filter(({ priority }) => priority === 'backlog');
   const backlogLimit = requested.length > 0 ? MAX_BACKLOG_BESIDE_REQUESTED : MAX_ACTIVE_TRANSFERS;

@@ -8,6 +8,7 @@ import {
 } from './transfer';
 
 export const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];
+const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
 /** A pending transfer is never duplicated or restarted: a second request can only promote it. */
 export function enqueueTransfer(
@@ -61,6 +62,11 @@ export function retryTransfer(
     failureCount: transfer.failureCount + 1,
     nextAttemptAt: now + delayMs,
   };
+}
+
+/** A remaining delay above the maximum means that the clock was set back, and ends the backoff. */
+export function isInBackoff({ nextAttemptAt }: Transfer, now: number): boolean {
+  return now < nextAttemptAt && nextAttemptAt - now <= MAX_RETRY_DELAY_MS;
 }
 
 /** Aligns a saved transfer with what became of its task while the app was not running. */

@@ -23,7 +23,7 @@ export function announceOutcome(context: ServiceContext, { productId, priority }
     return;
   }
   const failedProductCount = new Set(remaining.map((transfer) => transfer.productId)).size;
-  const subject = isBacklog ? formatCount(failedProductCount, 'purchase') : product.title;
+  const subject = isBacklog ? formatCount(failedProductCount, 'purchase') : `“${product.title}”`;
   platform.haptics.trigger('medium');
   snackbarStore.getState().showSnackbar({ kind: 'error', text: `Couldn't download ${subject}` });
 }

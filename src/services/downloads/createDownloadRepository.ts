@@ -46,7 +46,7 @@ export function createDownloadRepository({ platform, authStore, downloadStore }:
   function publishDownload(productId: string, download: DownloadedProduct | undefined): void {
     const products = new Map(downloadStore.getState().products);
     if (download) products.set(productId, download);
-    else products.delete(productId);
+    else if (!products.delete(productId)) return;
     downloadStore.setState({ products });
   }
 

@@ -1,12 +1,260 @@
-import { downloadProduct, getDownload, launchMemberApp } from '@test/downloads';
+import { getPlayCount } from '@/stores/playHistoryStore';
+import {
+  buildAlbum,
+  downloadProduct,
+  getDownload,
+  launchMemberApp,
+  launchWithDownload,
+  listContainerPaths,
+  listDownloadedTrackIds,
+  listPartialFilePaths,
+  listTransferStates,
+  refreshPurchases,
+  setBodyMode,
+  TOTAL_BACKOFF_MS,
+  updateSettings,
+} from '@test/downloads';
+import { buildCarryOverProduct, buildProduct } from '@test/factories';
+import { flushPromises } from '@test/flushPromises';
 
-test('downloads a hi-res single with its format', async () => {
+const HI_RES_PATH = 'downloads/member-1/product-1/product-1-1.hiRes.otd';
+const K320_PATH = 'downloads/member-1/product-1/product-1-1.k320.otd';
+
+async function launchWith320kDownload() {
   const app = await launchMemberApp();
-
+  await updateSettings(app, { preferHiRes: false });
   await downloadProduct(app);
+  return app;
+}
 
-  expect(getDownload(app)?.files.get('product-1-1')).toMatchObject({
-    path: 'downloads/member-1/product-1/product-1-1.hiRes.otd',
-    format: { quality: 'hiRes', bitDepth: 24, sampleRateHz: 96_000 },
+describe('downloading', () => {
+  test('saves a hi-res single with its bit depth and sample rate', async () => {
+    const app = await launchWithDownload();
+
+    expect(getDownload(app).files.get('product-1-1')).toMatchObject({
+      path: HI_RES_PATH,
+      format: { quality: 'hiRes', bitDepth: 24, sampleRateHz: 96_000 },
+    });
+  });
+
+  test('saves a hi-res product at 320k when preferHiRes is false', async () => {
+    const app = await launchWith320kDownload();
+
+    expect(listContainerPaths(app)).toEqual([K320_PATH]);
+  });
+
+  test('saves a carried-over ringtone-song as a single at 320k', async () => {
+    const app = await launchMemberApp({ products: [buildCarryOverProduct()] });
+    await app.carryOverService.registerDevice();
+
+    await downloadProduct(app);
+    await refreshPurchases(app);
+
+    expect(getDownload(app).product.type).toBe('single');
+    expect(listContainerPaths(app)).toEqual([K320_PATH]);
+  });
+
+  test('downloads one track of an album', async () => {
+    const app = await launchMemberApp({ products: [buildAlbum('album', 3)] });
+
+    await app.downloadService.downloadTracks(['album-2']);
+    await flushPromises();
+
+    expect(listDownloadedTrackIds(app)).toEqual(['album-2']);
+  });
+
+  test('requests one grant for all tracks of an album', async () => {
+    const app = await launchWithDownload('complete', { products: [buildAlbum('product-1', 50)] });
+
+    expect(app.server.requestLog.filter((line) => line.endsWith('/download'))).toHaveLength(1);
+  });
+
+  test('makes one transfer per track after a double tap and "Download all"', async () => {
+    const app = await launchMemberApp({
+      products: [buildAlbum('product-1', 2), buildAlbum('other', 1)],
+    });
+    await setBodyMode(app, 'stalled');
+
+    await Promise.all([downloadProduct(app), downloadProduct(app)]);
+    await app.downloadService.downloadBacklog(['product-1', 'other']);
+    await setBodyMode(app, 'complete');
+
+    expect(app.phone.downloadSession.startedTrackIds).toEqual([
+      'product-1-1',
+      'product-1-2',
+      'other-1',
+    ]);
+  });
+
+  test('does not download a downloaded track again', async () => {
+    const app = await launchWithDownload();
+
+    await downloadProduct(app);
+
+    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(1);
+  });
+
+  test('excludes the downloads and the partial files from backups', async () => {
+    const app = await launchMemberApp();
+
+    expect([...app.platform.documentStorage.backupExclusions]).toEqual(['downloads', 'transfers']);
+  });
+});
+
+describe('eligibility', () => {
+  test('keeps the download of a product that became ineligible', async () => {
+    const app = await launchWithDownload();
+    app.server.data.products = [buildProduct({ multiDeviceEligible: false })];
+
+    await refreshPurchases(app);
+
+    expect(listDownloadedTrackIds(await app.relaunch())).toEqual(['product-1-1']);
+  });
+
+  test.each([
+    ['became ineligible', [buildProduct({ multiDeviceEligible: false })], 'ineligible'],
+    ['was refunded', [], 'ineligible'],
+    ['needs a registration', [buildCarryOverProduct()], 'notRegistered'],
+  ])('fails without a retry when the product %s', async (_title, products, reason) => {
+    const app = await launchWithDownload();
+    await app.downloadService.deleteDownloads(['product-1']);
+    app.server.data.products = products;
+
+    await downloadProduct(app);
+
+    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason }]);
+  });
+});
+
+describe('upgrading', () => {
+  test('keeps the 320k copy until the hi-res file is complete', async () => {
+    const app = await launchWith320kDownload();
+    await setBodyMode(app, 'stalled');
+
+    await app.downloadService.upgradeProduct('product-1');
+    await flushPromises();
+
+    expect(listTransferStates(app)).toMatchObject([{ status: 'running' }]);
+    expect(getDownload(app).files.get('product-1-1').path).toBe(K320_PATH);
+  });
+
+  test('replaces the 320k copy with the hi-res file', async () => {
+    const app = await launchWith320kDownload();
+
+    await app.downloadService.upgradeProduct('product-1');
+    await flushPromises();
+
+    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
+  });
+
+  test('retries a failed upgrade in hi-res although preferHiRes is false', async () => {
+    const app = await launchWith320kDownload();
+    await setBodyMode(app, 'reset');
+    await app.downloadService.upgradeProduct('product-1');
+    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
+
+    app.downloadService.retryTransfers({ productId: 'product-1' });
+    await setBodyMode(app, 'complete');
+
+    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
+  });
+});
+
+describe('cancelling and deleting', () => {
+  test('cancelling stops the task and deletes its partial file', async () => {
+    const app = await launchWithDownload('stalled');
+
+    app.downloadService.cancelTransfers({ productId: 'product-1' });
+    await flushPromises();
+
+    expect(app.phone.downloadSession.tasks.size).toBe(0);
+    expect(listPartialFilePaths(app)).toEqual([]);
+  });
+
+  test('cancelling an album keeps its finished tracks', async () => {
+    const app = await launchWithDownload('stalled', { products: [buildAlbum('product-1', 2)] });
+    await setBodyMode(app, 'complete', 'product-1-1');
+
+    app.downloadService.cancelPendingTransfers();
+    await setBodyMode(app, 'complete');
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
+  test('cancelling during the grant request starts no task', async () => {
+    const app = await launchMemberApp();
+    app.server.setResponseMode('slow');
+    await downloadProduct(app);
+
+    app.downloadService.cancelPendingTransfers();
+    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
+
+    expect(app.phone.downloadSession.startedTrackIds).toEqual([]);
+  });
+
+  test('deleting removes every file of the product', async () => {
+    const app = await launchWithDownload();
+
+    await app.downloadService.deleteDownloads(['product-1']);
+
+    expect(await app.platform.documentStorage.listDirectory('downloads')).toEqual([]);
+    expect(getDownload(app)).toBeUndefined();
+  });
+
+  test('deleting during a backoff brings nothing back', async () => {
+    const app = await launchWithDownload('stalled', { products: [buildAlbum('product-1', 2)] });
+    await setBodyMode(app, 'complete', 'product-1-1');
+    await setBodyMode(app, 'reset');
+
+    await app.downloadService.deleteDownloads(['product-1']);
+    await setBodyMode(app, 'complete');
+    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
+
+    expect(listContainerPaths(await app.relaunch())).toEqual([]);
+  });
+
+  test('playlists and play counts survive a deletion', async () => {
+    const app = await launchWithDownload();
+    app.playlistStore.getState().createPlaylist('Drive', ['product-1-1']);
+    app.playHistoryStore.getState().recordPlay('product-1-1', Date.now());
+
+    await app.downloadService.deleteDownloads(['product-1']);
+    const { playlistStore, playHistoryStore } = await app.relaunch();
+
+    expect([...playlistStore.getState().playlists.values()]).toMatchObject([
+      { entries: [{ trackId: 'product-1-1' }] },
+    ]);
+    expect(getPlayCount(playHistoryStore.getState(), 'product-1-1')).toBe(1);
+  });
+});
+
+describe('a corrupt download', () => {
+  test('is replaced by a failed transfer', async () => {
+    const app = await launchWithDownload();
+
+    await app.downloadService.reportCorruptDownload('product-1-1');
+
+    expect(listContainerPaths(app)).toEqual([]);
+    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'corrupt' }]);
+  });
+
+  test('can be downloaded again', async () => {
+    const app = await launchWithDownload();
+    await app.downloadService.reportCorruptDownload('product-1-1');
+
+    app.downloadService.retryTransfers({ productId: 'product-1' });
+    await flushPromises();
+
+    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
+  });
+
+  test('is kept when the product can no longer be downloaded', async () => {
+    const app = await launchWithDownload();
+    app.server.data.products = [buildProduct({ multiDeviceEligible: false })];
+    await refreshPurchases(app);
+
+    await app.downloadService.reportCorruptDownload('product-1-1');
+
+    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
   });
 });

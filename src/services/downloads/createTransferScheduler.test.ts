@@ -1,0 +1,302 @@
+import { REQUEST_TIMEOUT_MS } from '@/api/createHttpClient';
+import { FIRST_BYTE_TIMEOUT_MS, STALL_TIMEOUT_MS } from '@/core/downloads/hasStalled';
+import { MAX_ACTIVE_TRANSFERS } from '@/core/downloads/planTransitions';
+import { RETRY_DELAYS_MS } from '@/core/downloads/transitions';
+import { selectUsedBytes } from '@/stores/downloadStore';
+import { selectTransfers } from '@/stores/transferStore';
+import {
+  buildAlbum,
+  downloadProduct,
+  launchMemberApp,
+  launchWithDownload,
+  listContainerPaths,
+  listDownloadedTrackIds,
+  listPartialFilePaths,
+  listTransferStates,
+  setBodyMode,
+  setConnectionType,
+  TOTAL_BACKOFF_MS,
+  updateSettings,
+} from '@test/downloads';
+import { buildProduct } from '@test/factories';
+import { flushPromises } from '@test/flushPromises';
+
+const HOUR_MS = 3_600_000;
+
+function listFailureCounts(app) {
+  return selectTransfers(app.transferStore.getState()).map(({ failureCount }) => failureCount);
+}
+
+/** Asserts that the downloaded bytes crossed the network exactly once, over Wi-Fi. */
+function expectEachByteTransferredOnce(app) {
+  const usedBytes = selectUsedBytes(app.downloadStore.getState());
+  expect(usedBytes).toBeGreaterThan(0);
+  expect(app.phone.downloadSession.transferredBytes).toMatchObject({
+    unmetered: usedBytes,
+    metered: 0,
+  });
+}
+
+describe('Wi-Fi only', () => {
+  test('keeps a download queued on cellular', async () => {
+    const app = await launchWithDownload('complete', { connectionType: 'metered' });
+
+    expect(listTransferStates(app)).toEqual([{ status: 'queued' }]);
+  });
+
+  test('downloads on cellular when wifiOnly is switched off', async () => {
+    const app = await launchWithDownload('stalled');
+    await setConnectionType(app, 'metered');
+    await setBodyMode(app, 'complete');
+
+    await updateSettings(app, { wifiOnly: false });
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
+  test.each(['metered', 'offline'])(
+    'continues from its offset after being %s',
+    async (connectionType) => {
+      const app = await launchWithDownload('stalled');
+      await setConnectionType(app, connectionType);
+      await setBodyMode(app, 'complete');
+
+      await setConnectionType(app, 'unmetered');
+
+      expectEachByteTransferredOnce(app);
+    },
+  );
+
+  test('moves no further byte when wifiOnly is switched on over cellular', async () => {
+    const app = await launchWithDownload('stalled', { connectionType: 'metered' });
+    await updateSettings(app, { wifiOnly: false });
+    const { transferredBytes } = app.phone.downloadSession;
+    const meteredBytes = transferredBytes.metered;
+
+    await updateSettings(app, { wifiOnly: true });
+    await setBodyMode(app, 'complete');
+
+    expect(transferredBytes.metered).toBe(meteredBytes);
+  });
+
+  test('moves no byte when cellular takes over while the app is not running', async () => {
+    const app = await launchWithDownload('stalled');
+    await updateSettings(app, { wifiOnly: false });
+    await updateSettings(app, { wifiOnly: true });
+
+    app.phone.connectionType = 'metered';
+    await setBodyMode(app, 'complete');
+
+    expect(app.phone.downloadSession.transferredBytes.metered).toBe(0);
+  });
+});
+
+describe('retries', () => {
+  test('fails after three retries', async () => {
+    const app = await launchWithDownload('reset');
+
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(4);
+    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'error' }]);
+  });
+
+  test.each([
+    [1_999, 1],
+    [2_000, 2],
+    [9_999, 2],
+    [10_000, 3],
+    [39_999, 3],
+    [40_000, 4],
+  ])('after %i ms of failures has made %i attempts', async (elapsedMs, attemptCount) => {
+    const app = await launchWithDownload('reset');
+
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(attemptCount);
+  });
+
+  test('uses no retry while waiting for a connection', async () => {
+    const app = await launchWithDownload('stalled');
+
+    await setConnectionType(app, 'offline');
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    expect(listFailureCounts(app)).toEqual([0]);
+  });
+
+  test('uses no retry when the task reports a lost connection before the network monitor', async () => {
+    const app = await launchWithDownload('reset');
+
+    await setConnectionType(app, 'offline');
+
+    expect(listFailureCounts(app)).toEqual([0]);
+  });
+
+  test('retries a grant request that times out', async () => {
+    const app = await launchMemberApp();
+    app.server.setResponseMode('unresponsive');
+    await downloadProduct(app);
+
+    app.server.setResponseMode('normal');
+    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + RETRY_DELAYS_MS[0]);
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
+  test('requests an expired URL again without using a retry', async () => {
+    const app = await launchWithDownload('stalled');
+    await setConnectionType(app, 'offline');
+    await jest.advanceTimersByTimeAsync(25 * HOUR_MS);
+
+    await setConnectionType(app, 'unmetered');
+
+    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(2);
+    expect(listFailureCounts(app)).toEqual([0]);
+  });
+
+  test.each(['truncated', 'zeroed'])('never saves a %s container', async (bodyMode) => {
+    const app = await launchWithDownload(bodyMode);
+
+    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
+
+    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'error' }]);
+    expect([...listContainerPaths(app), ...listPartialFilePaths(app)]).toEqual([]);
+  });
+
+  test('waits for a sign-in after the server refuses the session', async () => {
+    const app = await launchMemberApp();
+    app.server.setResponseMode('refusing');
+    await downloadProduct(app);
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    app.server.setResponseMode('normal');
+    await app.signInService.signIn();
+    await flushPromises();
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+});
+
+describe('stalls', () => {
+  test('times out a body that stops arriving while the other 299 tracks finish', async () => {
+    const products = Array.from({ length: 30 }, (_, index) => buildAlbum(`album-${index}`, 10));
+    const app = await launchMemberApp({ products });
+    await setBodyMode(app, 'stalled', 'album-0-1');
+    await app.downloadService.downloadBacklog(products.map(({ id }) => id));
+
+    await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS + RETRY_DELAYS_MS[0]);
+
+    expect(listDownloadedTrackIds(app)).toHaveLength(299);
+    expect(selectTransfers(app.transferStore.getState())).toMatchObject([
+      { failureCount: 1, state: { status: 'running' } },
+    ]);
+  });
+
+  test('resumes a stalled body from its offset', async () => {
+    const app = await launchWithDownload('stalled');
+    await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
+
+    await setBodyMode(app, 'complete');
+    await jest.advanceTimersByTimeAsync(RETRY_DELAYS_MS[0]);
+
+    expectEachByteTransferredOnce(app);
+  });
+
+  test.each(['stalled', 'silent'])('fails a body that stays %s', async (bodyMode) => {
+    const app = await launchWithDownload(bodyMode);
+
+    await jest.advanceTimersByTimeAsync(4 * FIRST_BYTE_TIMEOUT_MS + TOTAL_BACKOFF_MS);
+
+    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'error' }]);
+  });
+
+  test('does not count the time in the background as a stall', async () => {
+    const app = await launchWithDownload('stalled');
+    app.platform.foregroundMonitor.setForeground(false);
+    await jest.advanceTimersByTimeAsync(FIRST_BYTE_TIMEOUT_MS);
+
+    app.platform.foregroundMonitor.setForeground(true);
+    await flushPromises();
+
+    expect(listFailureCounts(app)).toEqual([0]);
+  });
+});
+
+describe('with frozen timers', () => {
+  test('works through a queue that is longer than MAX_ACTIVE_TRANSFERS', async () => {
+    const app = await launchWithDownload('stalled', { products: [buildAlbum('product-1', 50)] });
+    app.platform.foregroundMonitor.setForeground(false);
+
+    await setBodyMode(app, 'complete');
+
+    expect(listDownloadedTrackIds(app)).toHaveLength(50);
+  });
+
+  test("ends a backoff on another task's progress", async () => {
+    const app = await launchWithDownload('silent', { products: [buildAlbum('product-1', 2)] });
+    await setBodyMode(app, 'reset', 'product-1-1');
+    await setBodyMode(app, 'complete', 'product-1-1');
+    jest.setSystemTime(Date.now() + RETRY_DELAYS_MS[0]);
+
+    await setBodyMode(app, 'stalled', 'product-1-2');
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
+  test('ends a backoff on returning to the foreground', async () => {
+    const app = await launchWithDownload('reset');
+    app.platform.foregroundMonitor.setForeground(false);
+    await setBodyMode(app, 'complete');
+    jest.setSystemTime(Date.now() + RETRY_DELAYS_MS[0]);
+
+    app.platform.foregroundMonitor.setForeground(true);
+    await flushPromises();
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+});
+
+describe('order', () => {
+  async function launchWithBacklog() {
+    const app = await launchMemberApp({ products: [buildAlbum('album', 40), buildProduct()] });
+    await setBodyMode(app, 'stalled');
+    await app.downloadService.downloadBacklog(['album', 'product-1']);
+    await flushPromises();
+    return app;
+  }
+
+  test('gives the operating system at most MAX_ACTIVE_TRANSFERS tasks', async () => {
+    const app = await launchWithBacklog();
+
+    expect(app.phone.downloadSession.tasks.size).toBe(MAX_ACTIVE_TRANSFERS);
+  });
+
+  test('downloads a tapped product ahead of the backlog', async () => {
+    const app = await launchWithBacklog();
+    await setBodyMode(app, 'complete', 'product-1-1');
+
+    await downloadProduct(app);
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
+  test('keeps the bytes of the backlog that a tapped product paused', async () => {
+    const app = await launchWithBacklog();
+    await downloadProduct(app);
+
+    await setBodyMode(app, 'complete');
+
+    expectEachByteTransferredOnce(app);
+  });
+
+  test('starts the next task before it lets iOS suspend the app', async () => {
+    const app = await launchWithBacklog();
+    const { acknowledgeTask } = app.platform.fileDownloader;
+    acknowledgeTask.mockImplementation(() => app.phone.downloadSession.tasks.size);
+
+    await setBodyMode(app, 'complete', 'album-1');
+
+    expect(acknowledgeTask).toHaveReturnedWith(MAX_ACTIVE_TRANSFERS);
+  });
+});
