@@ -3,6 +3,8 @@ import type { LyricLine, Lyrics } from './lyrics';
 import { parseLrcLine, type LrcLine } from './parseLrcLine';
 
 const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
+/** Common in text copied from a web page, where it would keep a line from wrapping at words. */
+const NO_BREAK_SPACE_PATTERN = /\u00a0/g;
 const OFFSET_TAG_PATTERN = /\[offset: *([+-]?\d{1,9}) *\]/i;
 /** A capitalized key, as in `[Chorus: Mika]`, is a section label. A value may hold brackets. */
 const METADATA_TAGS_PATTERN =
@@ -11,7 +13,7 @@ const METADATA_TAGS_PATTERN =
 function splitIntoLyricLines(text: string): string[] {
   return text.split(LINE_BREAK_PATTERN).flatMap((sourceLine) => {
     // Trimming also removes a byte order mark.
-    const trimmedLine = sourceLine.trim();
+    const trimmedLine = sourceLine.trim().replace(NO_BREAK_SPACE_PATTERN, ' ');
     const lyricLine = trimmedLine.replace(METADATA_TAGS_PATTERN, '');
     const isOnlyMetadata = lyricLine === '' && trimmedLine !== '';
     return isOnlyMetadata ? [] : lyricLine;

@@ -4,7 +4,7 @@ import { LyricsFileError, type LyricsFileProblem } from './readLyricsFile';
 
 const FILE_PROBLEM_TEXTS: Record<LyricsFileProblem, string> = {
   tooLarge: 'This lyrics file is too large. The limit is 1 MB',
-  notText: "This file isn't text. Choose an .lrc or .txt file",
+  notText: "This file isn't text. Choose an .lrc or .txt in UTF-8",
   noLyrics: 'This file has no lyrics in it',
 };
 
