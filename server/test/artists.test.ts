@@ -16,13 +16,11 @@ test('reads an artist back', async ({ server }) => {
   const artist = { name: '琥珀線', phoneticName: 'こはくせん', externalArtistId: 2 ** 40 };
   await putArtist(server, artist);
 
-  await server.admin
-    .get('/admin/artists/artist-1')
-    .expect(200, {
-      id: 'artist-1',
-      ...artist,
-      storeUrl: `${TEST_ENVIRONMENT.STORE_URL}/artists/artist-1`,
-    });
+  await server.admin.get('/admin/artists/artist-1').expect(200, {
+    id: 'artist-1',
+    ...artist,
+    storeUrl: `${TEST_ENVIRONMENT.STORE_URL}/artists/artist-1`,
+  });
 });
 
 describe('search', () => {

@@ -46,6 +46,15 @@ test('takes seedColor from the vivid part of a mostly grey cover', async ({ serv
   expect(seedColor).toMatch(/^#1.4.E.$/);
 });
 
+test('prefers a large coloured area to a small, more vivid detail', async ({ server }) => {
+  const detail = await buildImage({ color: '#FF8000', width: 8, height: 32 });
+  const cover = await sharp(detail).extend({ right: 88, background: '#1848E8' }).toBuffer();
+
+  const { seedColor } = await publishCover(server, cover);
+
+  expect(seedColor).toMatch(/^#1.4.E.$/);
+});
+
 test('gives a greyscale cover a grey seedColor', async ({ server }) => {
   const cover = await sharp(await buildImage({ color: '#808080' }))
     .toColourspace('b-w')

@@ -28,7 +28,7 @@ describe('authentication', () => {
     async (route, { startInstance }) => {
       const { guest, admin } = await startInstance();
 
-      await callRoute(guest, route).expect(401);
+      await callRoute(guest, route).expect(401).expect('WWW-Authenticate', 'Bearer');
       await callRoute(admin, route).expect(401);
     },
   );

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { get, request } from 'node:http';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -20,7 +20,9 @@ const IMAGE_PATH = '/admin/artists/artist-1/image';
 
 function listFileInodes(directory: string, recursive = true) {
   return readdirSync(directory, { recursive, encoding: 'utf8' })
-    .map((name) => statSync(path.join(directory, name), { throwIfNoEntry: false }))
+    .map((name) => path.join(directory, name))
+    .filter(existsSync)
+    .map((filePath) => statSync(filePath, { throwIfNoEntry: false }))
     .flatMap((stats) => (stats?.isFile() ? [stats.ino] : []));
 }
 

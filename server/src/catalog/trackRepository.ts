@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { assertResourceExists } from '../database/existenceAssertions.ts';
 import type { Tables } from '../database/tables.ts';
+import { groupBy } from '../groupBy.ts';
 import { ProblemError } from '../http/problem.ts';
 import type { MediaQuality } from '../purchases/eligibility.ts';
 import { updateCatalog } from './catalogRevision.ts';
@@ -15,17 +16,6 @@ export interface TrackWithMedia extends Selectable<Tables['tracks']> {
 
 export function findMedia(track: TrackWithMedia, quality: MediaQuality): TrackMedia | undefined {
   return track.media.find((media) => media.quality === quality);
-}
-
-/** Node 20 lacks Map.groupBy. */
-function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(getKey(item)) ?? [];
-    group.push(item);
-    groups.set(getKey(item), group);
-  }
-  return groups;
 }
 
 /** Returns the tracks of `productIds` in disc order, then track order. */

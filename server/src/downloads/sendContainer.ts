@@ -6,6 +6,8 @@ import { getMediaPath } from '../media/fileStorage.ts';
 import { createContainer, getContainerLength, type Container } from './container.ts';
 import { streamContainerRange, type ByteRange } from './streamContainerRange.ts';
 
+const CLIENT_DISCONNECT_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
 /** Returns undefined, meaning the whole container, where RFC 9110 lets a server ignore Range. */
 function getRequestedRange(
   { request, response }: RequestContext,
@@ -51,7 +53,7 @@ function prepareResponse(context: RequestContext, container: Container): ByteRan
 }
 
 function ignoreClientDisconnect(error: NodeJS.ErrnoException): void {
-  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  if (!CLIENT_DISCONNECT_CODES.includes(error.code ?? '')) throw error;
 }
 
 export async function sendContainer(

@@ -65,6 +65,7 @@ export function handleError(
     return;
   }
 
+  if (code === 'unauthorized') response.set('WWW-Authenticate', 'Bearer');
   // Otherwise Node reads the rest of the oversized body in order to reuse the connection.
   if (code === 'payload_too_large') response.set('Connection', 'close');
   if (code === 'database_unavailable')

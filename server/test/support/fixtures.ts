@@ -18,6 +18,7 @@ interface Fixtures {
 
 export const test = baseTest
   .extend('mediaDirectory', async ({ task }, { onCleanup }) => {
+    // Express treats paths under a dot-directory specially, so the tests use one.
     const directory = await mkdtemp(path.join(tmpdir(), `.otodana-${task.id}-`));
     onCleanup(() => rm(directory, { recursive: true }));
     return directory;

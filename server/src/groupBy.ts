@@ -1,0 +1,10 @@
+/** Node 20 lacks Map.groupBy. */
+export function groupBy<Item>(items: Item[], getKey: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const group = groups.get(getKey(item)) ?? [];
+    group.push(item);
+    groups.set(getKey(item), group);
+  }
+  return groups;
+}
