@@ -91,7 +91,9 @@ body > div[style*='safe-area-inset'] {
   border-radius: 16px;
   background: light-dark(#f7f7f8, #2a2a2d);
   font:
-    13px/18px system-ui,
+    13px/18px -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
   text-align: center;
 
