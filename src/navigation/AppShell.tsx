@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useServices } from '@/hooks/useServices';
 import { PlayerOverlay } from '@/screens/player/PlayerOverlay';
 import { PlayerPane } from '@/screens/player/PlayerPane';
@@ -36,15 +37,17 @@ export function AppShell({
 
   return (
     <View style={styles.shell}>
-      <View aria-hidden={isPlayerOpen} style={styles.columns}>
-        {isTablet && !isFullScreen && <Sidebar selectedTabName={tabName} />}
-        <View style={layoutStyles.fill}>
-          {children}
-          <MiniPlayerHost stackRouteName={stackRouteName} />
+      <SheetProvider>
+        <View collapsable={false} aria-hidden={isPlayerOpen} style={styles.columns}>
+          {isTablet && !isFullScreen && <Sidebar selectedTabName={tabName} />}
+          <View style={layoutStyles.fill}>
+            {children}
+            <MiniPlayerHost stackRouteName={stackRouteName} />
+          </View>
+          {hasPlayerPane && !isFullScreen && <PlayerPane />}
         </View>
-        {hasPlayerPane && !isFullScreen && <PlayerPane />}
-      </View>
-      <PlayerOverlay />
+        <PlayerOverlay />
+      </SheetProvider>
       <SnackbarHost bottomOffset={isPlayerOpen ? insets.bottom : coveredHeight} />
     </View>
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -64,11 +63,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       onReady={updateActiveRoute}
       onStateChange={handleStateChange}
     >
-      <BottomSheetModalProvider>
-        <AppShell {...activeRoute}>
-          <StackNavigator />
-        </AppShell>
-      </BottomSheetModalProvider>
+      <AppShell {...activeRoute}>
+        <StackNavigator />
+      </AppShell>
     </NavigationContainer>
   );
 }

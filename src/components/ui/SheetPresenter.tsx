@@ -4,7 +4,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
-import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +21,7 @@ import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useTheme } from '@/theme/useTheme';
 
 import { SheetPhaseProvider, type SheetPhaseHandle } from './SheetPhaseProvider';
+import { OpenSheetCountContext } from './SheetProvider';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 const OPEN_ANIMATION = { ...motion.springs.sheet, overshootClamping: true };
@@ -57,7 +65,13 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const phaseRef = useRef<SheetPhaseHandle>(null);
+  const addToOpenSheetCount = use(OpenSheetCountContext);
   useAndroidBackHandler(onClose);
+
+  useEffect(() => {
+    addToOpenSheetCount(1);
+    return () => addToOpenSheetCount(-1);
+  }, [addToOpenSheetCount]);
 
   // A layout effect is cleaned up before the portal, which removes only a sheet already dismissed.
   useLayoutEffect(() => {
