@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import axios, { AxiosError, CanceledError, type AxiosAdapter } from 'axios';
 
 import type { ConnectionType } from '@/platform/networkMonitor';
@@ -67,6 +69,8 @@ export function createFakeHttpAdapter(
         () => reject(new AxiosError('Timeout', AxiosError.ECONNABORTED, config)),
         config.timeout,
       );
+      // All of a member's requests share one signal, and Node warns above 10 listeners.
+      if (config.signal) setMaxListeners(0, config.signal);
       config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
       sendRequest(config)
         .then(resolve, reject)

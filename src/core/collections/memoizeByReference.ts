@@ -4,7 +4,9 @@ export function memoizeByReference<Argument extends object, Result extends objec
 ): (argument: Argument) => Result {
   const results = new WeakMap<Argument, Result>();
   return (argument) => {
-    const result = results.get(argument) ?? compute(argument);
+    const cachedResult = results.get(argument);
+    if (cachedResult) return cachedResult;
+    const result = compute(argument);
     results.set(argument, result);
     return result;
   };
