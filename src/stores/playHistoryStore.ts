@@ -1,20 +1,55 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-export interface PlayHistoryState {
-  playCounts: ReadonlyMap<string, number>;
-  recordPlay(trackId: string, playedAt: number): void;
-}
+import {
+  addPlay,
+  countPlays,
+  type Play,
+  type PlayHistory,
+  type PlayRecord,
+} from '@/core/playlists/playHistory';
 
-export function getPlayCount(state: PlayHistoryState, trackId: string): number {
-  return state.playCounts.get(trackId) ?? 0;
+import type { PersistedRecords } from './persistence/createPersistence';
+
+export interface PlayHistoryState {
+  isLoaded: boolean;
+  history: PlayHistory;
+  /** The plays recorded while the saved history was loading. */
+  pendingPlays: readonly Play[];
+  recordPlay(trackId: string, playedAt: number): void;
+  finishLoading(): void;
 }
 
 export function createPlayHistoryStore() {
-  return createStore<PlayHistoryState>((set) => ({
-    playCounts: new Map(),
-    recordPlay: (trackId) =>
-      set((state) => ({
-        playCounts: new Map(state.playCounts).set(trackId, getPlayCount(state, trackId) + 1),
-      })),
+  return createStore<PlayHistoryState>((set, get) => ({
+    isLoaded: false,
+    history: new Map(),
+    pendingPlays: [],
+
+    recordPlay(trackId, playedAt) {
+      const { isLoaded, history, pendingPlays } = get();
+      const play = { trackId, playedAt };
+      if (isLoaded) set({ history: addPlay(history, play) });
+      else set({ pendingPlays: [...pendingPlays, play] });
+    },
+
+    finishLoading() {
+      const { history, pendingPlays } = get();
+      set({ isLoaded: true, history: pendingPlays.reduce(addPlay, history), pendingPlays: [] });
+    },
   }));
 }
+
+export function getPlayCount(state: PlayHistoryState, trackId: string): number {
+  return countPlays(state.history, trackId);
+}
+
+export const persistedPlayHistory: PersistedRecords<PlayHistoryState, readonly PlayRecord[]> = {
+  keyPrefix: 'playHistory/',
+  version: 1,
+  schema: z.array(
+    z.object({ trackId: z.string(), playCount: z.number(), lastPlayedAt: z.number() }),
+  ),
+  selectRecords: (state) => state.history,
+  restoreRecords: (history) => ({ history }),
+};
