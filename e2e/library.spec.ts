@@ -8,11 +8,11 @@ test('acceptance 11: with music access denied, Songs offers Settings and lists s
 }) => {
   await app.open({ musicPermission: 'denied' });
   await app.signIn(await createMember());
-  await page.getByRole('button', { name: 'Purchases' }).tap();
-  await downloadProduct(page, 'Low Orbit');
-  await page.getByRole('button', { name: 'Back' }).tap();
-
   await page.getByRole('tab', { name: 'Library' }).tap();
+  await page.getByRole('button', { name: 'Go to Purchases' }).tap();
+  await downloadProduct(page, 'Low Orbit');
+
+  await page.getByRole('button', { name: 'Back' }).tap();
 
   await expect(page.getByText('Allow music access to see your other tracks')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Settings', exact: true })).toBeVisible();

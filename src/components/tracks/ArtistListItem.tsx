@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { formatCount } from '@/core/format/formatCount';
 import { findCoverTrack, type LibraryArtist } from '@/core/library/artists';
+import type { Track } from '@/core/library/track';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePurchasedArtist } from '@/hooks/usePurchasedArtist';
 import { sizes, spacing } from '@/theme/dimensions';
@@ -19,6 +20,12 @@ interface ArtistListItemProps {
   onOpen?: () => void;
 }
 
+/** An artist without songs is known only from purchases. */
+function getSources(songs: Track[]): Track['source'][] {
+  if (songs.every((song) => song.source === 'store')) return ['store'];
+  return songs.every((song) => song.source === 'device') ? ['device'] : ['store', 'device'];
+}
+
 export const ArtistListItem = memo(function ArtistListItem({
   artist,
   highlight,
@@ -28,7 +35,7 @@ export const ArtistListItem = memo(function ArtistListItem({
   const { name, storeArtistId, albums, songs } = artist;
   const imageUri =
     usePurchasedArtist(storeArtistId)?.imageThumbnailUrl ?? findCoverTrack(albums)?.thumbnailUri;
-  const sources = [...new Set(albums.map((album) => album.primaryTrack.source))];
+  const sources = getSources(songs);
   const subtitle =
     songs.length > 0 ? formatCount(songs.length, 'song') : AVAILABILITY_LABELS.notDownloaded;
 

@@ -1,6 +1,7 @@
 import type { Album } from '@/core/library/albums';
 import type { LibraryArtist } from '@/core/library/artists';
 import type { Track } from '@/core/library/track';
+import type { Playlist } from '@/core/playlists/playlist';
 
 import { createSearchFunction } from './createSearchFunction';
 
@@ -33,3 +34,5 @@ export const searchArtists = createSearchFunction((artist: LibraryArtist) => ({
   name: artist.name,
   details: [artist.phoneticName],
 }));
+
+export const searchPlaylists = createSearchFunction(({ name }: Playlist) => ({ name }));
