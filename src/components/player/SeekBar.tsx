@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   useAnimatedStyle,
   useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 
 import { formatClockTime } from '@/core/format/formatDuration';
+import { clampPosition } from '@/core/playback/clampPosition';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { getProgressRatio } from './getProgressRatio';
@@ -51,7 +51,7 @@ export function SeekBar({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    seekTo(clamp(positionMs + direction * ACCESSIBILITY_STEP_MS, 0, durationMs));
+    seekTo(clampPosition(positionMs + direction * ACCESSIBILITY_STEP_MS, durationMs));
   }
 
   const { gesture, dragPositionMs, animatedDragPositionMs } = useSeekGesture({

@@ -1,0 +1,5 @@
+import { useServices } from './useServices';
+
+export function useSetPlayerView() {
+  return useServices().playerViewStore.getState().setPlayerView;
+}

@@ -1,0 +1,58 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { IconButton } from '@/components/ui/IconButton';
+import { RoundedButton } from '@/components/ui/RoundedButton';
+import { useServices } from '@/hooks/useServices';
+import { sizes, spacing } from '@/theme/dimensions';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+
+const CLOSE_BUTTON_SIZE = 36;
+
+interface QueueHeaderProps {
+  onSavePress: () => void;
+  onClose: () => void;
+}
+
+export function QueueHeader({ onSavePress, onClose }: QueueHeaderProps) {
+  const entryCount = useStore(useServices().queueStore, (state) => state.queue.entries.length);
+  return (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        <AppText role="heading" variant="headlineSmall" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+          Queue
+        </AppText>
+        <Badge label={entryCount.toLocaleString('en-US')} />
+      </View>
+      <RoundedButton label="Save as playlist" variant="tonal" size="small" onPress={onSavePress} />
+      <IconButton
+        icon={X}
+        label="Close queue"
+        variant="neutral"
+        size={CLOSE_BUTTON_SIZE}
+        iconSize={sizes.iconSmall}
+        onPress={() => onClose()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[8],
+    paddingHorizontal: spacing.screenMargin,
+    paddingVertical: spacing[6],
+  },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing[8],
+  },
+});
