@@ -1,12 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
-import { downloadProduct } from './downloadProduct';
+import { downloadProduct, getProductRow } from './downloadProduct';
 
-/** From Home, downloads the demo catalog's video clip and opens it in Purchases. */
+const CLIP_TITLE = 'August Wires';
+
+/** From Home, downloads the demo catalog's video clip in Purchases and opens it. */
 export async function openClip(page: Page) {
-  await downloadProduct(page, 'august-wires');
   await page.getByRole('button', { name: /^Purchases/ }).tap();
   await page.getByRole('tab', { name: 'Video' }).tap();
-  await page.getByRole('button', { name: /^August Wires/ }).tap();
+  await downloadProduct(page, CLIP_TITLE);
+  await getProductRow(page, CLIP_TITLE).tap();
   await expect(page.getByRole('button', { name: 'Close video' })).toBeVisible();
 }

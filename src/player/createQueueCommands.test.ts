@@ -68,6 +68,14 @@ test('adding to an empty queue selects the track without playing it', async () =
   expect(getAudibleMedia(app)).toBeUndefined();
 });
 
+test('adding to a queue whose current track is missing selects the added track', async () => {
+  const app = await launchPlayingApp({ trackIds: ['device:missing'] });
+
+  app.playbackController.addToQueue(['device:2']);
+
+  expect(getCurrentTrackId(app)).toBe('device:2');
+});
+
 test('skipToEntry plays that entry', async () => {
   const app = await launchPlayingApp();
 

@@ -13,6 +13,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import type { QueueSource } from '@/stores/queueStore';
 
 import type { QueuePlayer } from './createQueuePlayer';
+import { getCurrentTrack } from './trackLookup';
 
 export interface PlayTracksRequest {
   /** Unplayable tracks stay in the queue and are skipped. An empty list changes nothing. */
@@ -25,14 +26,14 @@ export interface PlayTracksRequest {
 }
 
 /** The user's actions on the queue. Nothing else changes its entries or their order. */
-export function createQueueCommands(
-  { queueStore, playbackStore }: ServiceContext,
-  queuePlayer: QueuePlayer,
-) {
+export function createQueueCommands(context: ServiceContext, queuePlayer: QueuePlayer) {
+  const { queueStore, playbackStore } = context;
   const getQueue = () => queueStore.getState().queue;
 
   function applyEdit(queue: Queue): void {
-    if (getCurrentEntry(queue) === getCurrentEntry(getQueue())) queueStore.setState({ queue });
+    const isSameEntry = getCurrentEntry(queue) === getCurrentEntry(getQueue());
+    // A current track that the library no longer has hides the player, and would hide the edit too.
+    if (isSameEntry && getCurrentTrack(context)) queueStore.setState({ queue });
     else queuePlayer.startQueue(queue, playbackStore.getState().isPlaying);
     if (queue.entries.length === 0) queueStore.setState({ source: undefined });
   }

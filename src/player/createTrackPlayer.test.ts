@@ -108,6 +108,6 @@ test('sound, title, duration and lyrics agree after three skips that load in rev
     expect.objectContaining({ title: 'Harbour Lights 4', durationMs: 44_000 }),
   );
   expect(app.lyricsStore.getState()).toMatchObject({
-    lyrics: { lines: [{ text: 'Line of album-4' }] },
+    timeline: { lines: [{ text: 'Line of album-4' }] },
   });
 });
