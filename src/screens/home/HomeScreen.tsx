@@ -1,10 +1,10 @@
 import { Screen } from '@/components/ui/Screen';
-import { TopAppBar } from '@/components/ui/TopAppBar';
+
+import { HomeOverview } from './HomeOverview';
+import { useMenuEditMode } from './menu/useMenuEditMode';
+import { MenuEditor } from './MenuEditor';
 
 export function HomeScreen() {
-  return (
-    <Screen>
-      <TopAppBar title="Home" />
-    </Screen>
-  );
+  const { isEditing } = useMenuEditMode();
+  return <Screen>{isEditing ? <MenuEditor /> : <HomeOverview />}</Screen>;
 }

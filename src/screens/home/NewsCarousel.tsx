@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { NewsItem } from '@/api/types';
+import { Carousel } from '@/components/carousel/Carousel';
+import { NewsKindLabel } from '@/components/news/NewsKindLabel';
+import { describeNewsItem } from '@/components/news/newsLabels';
+import { NewsThumbnail } from '@/components/news/NewsThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { PressableScale } from '@/components/ui/PressableScale';
+import { formatShortCalendarDate } from '@/core/news/calendarDate';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useCurrentHour } from '@/hooks/useCurrentHour';
+import { useNewsFeed } from '@/hooks/useNewsFeed';
+import { sizes, spacing } from '@/theme/dimensions';
+
+const MAX_CARD_COUNT = 8;
+const CARD_WIDTH_RANGE = { minWidth: 260, maxWidth: 300 };
+const COVER_SIZE = 64;
+
+function CompactNewsCard({ item, dateText }: { item: NewsItem; dateText: string }) {
+  const navigation = useAppNavigation();
+  return (
+    <PressableScale
+      aria-label={describeNewsItem(item)}
+      onPress={() => navigation.navigate('NewsDetail', { newsId: item.id })}
+    >
+      <Card style={styles.card}>
+        <NewsThumbnail item={item} size={COVER_SIZE} />
+        <View style={styles.texts}>
+          <NewsKindLabel kind={item.kind} dateText={dateText} />
+          <AppText variant="titleSmall" numberOfLines={1} style={styles.title}>
+            {item.title}
+          </AppText>
+          <AppText variant="bodySmall" color="contentSecondary" numberOfLines={1}>
+            {item.artistName}
+          </AppText>
+        </View>
+      </Card>
+    </PressableScale>
+  );
+}
+
+export function NewsCarousel() {
+  const navigation = useAppNavigation();
+  const items = useNewsFeed().slice(0, MAX_CARD_COUNT);
+  const currentHour = useCurrentHour();
+
+  return (
+    <Carousel
+      title="New from artists you follow"
+      onSeeAll={() => navigation.navigate('ArtistNews')}
+    >
+      {items.map((item) => (
+        <CompactNewsCard
+          key={item.id}
+          item={item}
+          dateText={formatShortCalendarDate(item.date, currentHour)}
+        />
+      ))}
+    </Carousel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...CARD_WIDTH_RANGE,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing[12],
+    padding: spacing[12] - sizes.border,
+  },
+  texts: { flexShrink: 1 },
+  title: { marginTop: spacing[2] },
+});
