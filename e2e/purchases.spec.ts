@@ -111,8 +111,8 @@ test.describe('a member with purchases', () => {
       ...preview.services.downloadStore.getState().products.get('room-504').files.values(),
     ]);
     const container = await device.readFile('documentStorage', path);
-    const [decryptedName] = await device.listDirectory('cacheStorage', 'playback');
-    const decrypted = await device.readFile('cacheStorage', `playback/${decryptedName}`);
+    const [decryptedName] = await device.listDirectory('cacheStorage', 'playback/audio');
+    const decrypted = await device.readFile('cacheStorage', `playback/audio/${decryptedName}`);
     expect(container.includes(flac.subarray(0, 16))).toBe(false);
     expect(container.includes(flac.subarray(-16))).toBe(false);
     expect(decrypted.equals(flac)).toBe(true);

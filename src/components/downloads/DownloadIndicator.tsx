@@ -13,7 +13,7 @@ import { sizes } from '@/theme/dimensions';
 const STOP_ICON_SIZE = 10;
 const ICON_PROPS_BY_KIND = {
   downloadable: { icon: ArrowDown, color: 'accentContent', size: sizes.iconSmall },
-  queued: { icon: ClockFading, color: 'contentSecondary', size: 28 },
+  queued: { icon: ClockFading, color: 'contentSecondary', size: sizes.iconBar },
   downloaded: { icon: CircleCheck, color: 'accentContent', size: sizes.iconBar },
   needsRegistration: { icon: Lock, color: 'contentSecondary', size: sizes.iconSmall },
   ineligible: { icon: Ban, color: 'contentSecondary', size: sizes.iconRow },

@@ -27,5 +27,5 @@ export function describeBacklog({
       `${formatCount(skippedCount, 'purchase')} that this phone can't download will be skipped.`,
     );
   if (isWaitingForWifi) sentences.push("Downloads start when you're on Wi-Fi.");
-  return sentences.join(' ');
+  return sentences.join('\n');
 }

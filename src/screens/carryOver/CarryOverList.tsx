@@ -1,8 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 
+import type { Product } from '@/api/types';
 import { SavedListBanner } from '@/components/account/SavedListBanner';
 import { ProductListItem } from '@/components/downloads/ProductListItem';
 import type { ProductTexts } from '@/components/downloads/productTexts';
@@ -40,6 +42,12 @@ export function CarryOverList() {
   const contentStyle = useListContentStyle();
   const { openMenu, menu } = useProductMenu();
   const { status, requestRegistration, sheet } = useRegistration();
+  const listRef = useRef<FlashListRef<Product>>(null);
+
+  // A tap on a row far down the list can cause an error, which the card shows.
+  useEffect(() => {
+    if (status === 'limitReached' || status === 'failed') listRef.current?.scrollToTop();
+  }, [status]);
 
   const header = (
     <>
@@ -57,6 +65,7 @@ export function CarryOverList() {
   return (
     <>
       <FlashList
+        ref={listRef}
         data={products}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => (

@@ -30,7 +30,7 @@ export function RegistrationCard({ status, onRegisterPress }: RegistrationCardPr
             Phones registered
           </AppText>
           <AppText variant="bodySmall" color="contentSecondary">
-            {`Bring your feature-phone songs to up to ${slotLimit} smartphones at 320k.`}
+            {`Bring your feature-phone songs to up to ${slotLimit}\u00A0smartphones at 320k.`}
           </AppText>
         </View>
         <AppText

@@ -53,10 +53,9 @@ export function createTransferScheduler(
 
   function retryStalledTransfers(now: number): void {
     const { progressByTaskId } = transferStore.getState();
+    const activity = { progressByTaskId, lastEventAt, foregroundedAt };
     getTransfers()
-      .filter((transfer) =>
-        hasStalled(transfer, { progressByTaskId, lastEventAt, foregroundedAt }, now),
-      )
+      .filter((transfer) => hasStalled(transfer, activity, now))
       .forEach((transfer) => steps.recordFailure(retryTransfer(transfer, now, getTask(transfer))));
   }
 
