@@ -1,10 +1,12 @@
-import { Screen } from '@/components/ui/Screen';
-import { TopAppBar } from '@/components/ui/TopAppBar';
+import { PlaylistLoader } from '@/components/playlists/PlaylistLoader';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function EditPlaylistScreen() {
+import { PlaylistEditor } from './PlaylistEditor';
+
+export function EditPlaylistScreen({ route }: ScreenProps<'EditPlaylist'>) {
   return (
-    <Screen>
-      <TopAppBar title="EditPlaylist" />
-    </Screen>
+    <PlaylistLoader playlistId={route.params.playlistId}>
+      {(playlist) => <PlaylistEditor playlist={playlist} />}
+    </PlaylistLoader>
   );
 }

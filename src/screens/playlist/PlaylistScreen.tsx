@@ -1,10 +1,12 @@
-import { Screen } from '@/components/ui/Screen';
-import { TopAppBar } from '@/components/ui/TopAppBar';
+import { PlaylistLoader } from '@/components/playlists/PlaylistLoader';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function PlaylistScreen() {
+import { PlaylistDetail } from './PlaylistDetail';
+
+export function PlaylistScreen({ route }: ScreenProps<'Playlist'>) {
   return (
-    <Screen>
-      <TopAppBar title="Playlist" />
-    </Screen>
+    <PlaylistLoader playlistId={route.params.playlistId}>
+      {(playlist) => <PlaylistDetail playlist={playlist} />}
+    </PlaylistLoader>
   );
 }

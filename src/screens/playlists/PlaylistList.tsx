@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { NewPlaylistRow } from '@/components/playlists/NewPlaylistRow';
+import { PlaylistListItem } from '@/components/playlists/PlaylistListItem';
+import { AppText } from '@/components/ui/AppText';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { AUTO_PLAYLIST_KINDS } from '@/core/playlists/autoPlaylists';
+import { useServices } from '@/hooks/useServices';
+import { selectSortedPlaylists } from '@/stores/playlistStore';
+import { spacing } from '@/theme/dimensions';
+
+import { AutoPlaylistCard } from './AutoPlaylistCard';
+
+export function PlaylistList({ onCreatePress }: { onCreatePress: () => void }) {
+  const playlists = useStore(useServices().playlistStore, selectSortedPlaylists);
+  const contentStyle = useListContentStyle();
+
+  const header = (
+    <>
+      <SectionHeader title="Auto playlists" style={styles.firstSection} />
+      <View style={styles.cards}>
+        {AUTO_PLAYLIST_KINDS.map((kind) => (
+          <AutoPlaylistCard key={kind} kind={kind} />
+        ))}
+      </View>
+      <SectionHeader title="Your playlists" />
+      <NewPlaylistRow onPress={onCreatePress} />
+    </>
+  );
+
+  return (
+    <FlashList
+      contentContainerStyle={contentStyle}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <AppText variant="bodySmall" color="contentSecondary" style={styles.hint}>
+          Make your first playlist from your purchases and the music on this phone.
+        </AppText>
+      }
+      data={playlists}
+      keyExtractor={(playlist) => playlist.id}
+      renderItem={({ item }) => <PlaylistListItem playlist={item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  firstSection: { paddingTop: spacing[8] },
+  cards: {
+    flexDirection: 'row',
+    gap: spacing[10],
+    paddingHorizontal: spacing.screenMargin,
+    paddingBottom: spacing[4],
+  },
+  hint: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing[8] },
+});
