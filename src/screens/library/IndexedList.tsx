@@ -14,6 +14,7 @@ import { layoutStyles } from '@/theme/layoutStyles';
 
 import { gridStyles } from './albumGrid';
 import { LetterIndex } from './LetterIndex';
+import { useScrollToIndex } from './useScrollToIndex';
 
 export interface IndexedListProps<Item> {
   list: SortedList<Item>;
@@ -39,9 +40,11 @@ export function IndexedList<Item extends { id: string }>({
   renderItem,
 }: IndexedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollToIndex = useScrollToIndex(listRef);
   const contentStyle = useListContentStyle();
   const [scrolledLetter, setScrolledLetter] = useState<string>();
   const currentSection = sections.find(({ letter }) => letter === scrolledLetter) ?? sections[0];
+  const headerLetters = new Map(sections.map(({ startIndex, letter }) => [startIndex, letter]));
   const isGrid = columnCount > 1;
 
   function updateScrolledLetter() {
@@ -51,15 +54,14 @@ export function IndexedList<Item extends { id: string }>({
 
   function scrollToSection({ letter, startIndex }: LetterSection) {
     setScrolledLetter(letter);
-    // Without the offset, rounding can leave the previous section's last row as the first visible.
-    void listRef.current?.scrollToIndex({ index: startIndex, viewOffset: 1, animated: false });
+    scrollToIndex(startIndex);
   }
 
   function renderRow(item: Item, index: number) {
-    const startingSection = sections.find((section) => section.startIndex === index);
+    const letter = headerLetters.get(index);
     return (
       <View style={currentSection && styles.rowBesideIndex}>
-        {startingSection && <LetterHeader letter={startingSection.letter} />}
+        {letter ? <LetterHeader letter={letter} /> : null}
         {renderItem(item)}
       </View>
     );
@@ -72,6 +74,7 @@ export function IndexedList<Item extends { id: string }>({
         data={items}
         numColumns={columnCount}
         keyExtractor={(item) => item.id}
+        getItemType={(_, index) => (headerLetters.has(index) ? 'firstOfSection' : 'item')}
         renderItem={({ item, index }) => (isGrid ? renderItem(item) : renderRow(item, index))}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={isGrid && gridStyles.fullWidth}

@@ -48,7 +48,7 @@ test('sorts by the chosen order', async () => {
   await renderLibrary();
 
   await pressButton('Sort');
-  await pressElement(await screen.findByRole('radio', { name: 'Date added' }));
+  await pressElement(screen.getByRole('radio', { name: 'Date added' }));
 
   expect(getListedTitles()).toEqual(['Motel Postcards', 'Detour Signs']);
 });
@@ -78,7 +78,7 @@ test('the track menu adds a song to the queue', async () => {
   const { queueStore } = await renderLibrary();
 
   await pressButton('More options for Detour Signs');
-  await pressElement(await screen.findByRole('button', { name: 'Add to queue' }));
+  await pressButton('Add to queue');
 
   expect(getPlayOrder(queueStore.getState().queue)).toMatchObject([{ trackId: 'device:2' }]);
 });
@@ -87,7 +87,7 @@ test('the track menu leads to the playlist choice', async () => {
   await renderLibrary();
 
   await pressButton('More options for Detour Signs');
-  await pressElement(await screen.findByRole('button', { name: 'Add to playlist' }));
+  await pressButton('Add to playlist');
 
   expect(screen.getByText('New playlist')).toBeOnTheScreen();
 });

@@ -1,0 +1,117 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '../support/fixtures';
+
+const DOWNLOADED_PRODUCT_IDS = ['harbour-lights', 'cherry-fm', 'tide-tables', 'low-orbit'];
+const DOWNLOADED_SONG_COUNT = 14;
+
+function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().tap();
+}
+
+function tapTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).tap();
+}
+
+async function downloadProducts(page: Page, productIds: string[], expectedSongCount: number) {
+  await page.waitForFunction(() => preview.services.purchasesStore.getState().products.length > 0);
+  await page.evaluate(
+    (ids) => Promise.all(ids.map((id) => preview.services.downloadService.downloadProduct(id))),
+    productIds,
+  );
+  await page.waitForFunction((songCount) => {
+    const { songs } = preview.services.libraryStore.getState();
+    return songs.filter((song) => song.source === 'store').length === songCount;
+  }, expectedSongCount);
+}
+
+test('a library with both sources', async ({ app, page, createMember, captureScreen }) => {
+  test.slow();
+  await app.open({ musicPermission: 'granted' });
+  await app.signIn(await createMember());
+  await downloadProducts(page, DOWNLOADED_PRODUCT_IDS, DOWNLOADED_SONG_COUNT);
+
+  await tapTab(page, 'Library');
+  await tapButton(page, /^Breakwater/);
+  await page.evaluate(() => preview.services.playbackController.pause());
+  await captureScreen('library-songs');
+  await tapButton(page, 'Sort');
+  await captureScreen('library-sort');
+  await page.getByRole('radio', { name: 'Title' }).tap();
+  await tapTab(page, 'Artists');
+  await captureScreen('library-artists');
+  await tapTab(page, 'Albums');
+  await captureScreen('library-albums');
+
+  await tapTab(page, 'Songs');
+  await tapButton(page, 'More options for Breakwater');
+  await captureScreen('track-menu');
+  await tapButton(page, 'Go to album');
+  await captureScreen('album');
+  await page.getByRole('link', { name: 'Nagi Shirosawa' }).first().tap();
+  await expect(page.getByRole('heading', { name: 'Latest releases' })).toBeVisible();
+  await captureScreen('artist');
+  await page.getByRole('button', { name: /^Pier Nine/ }).hover();
+  await page.mouse.wheel(0, 900);
+  await captureScreen('artist-scrolled');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Album options');
+  await captureScreen('album-menu');
+});
+
+test('search', async ({ app, page, createMember, captureScreen }) => {
+  await app.open({ musicPermission: 'granted' });
+  await app.signIn(await createMember());
+  const searchField = page.getByRole('searchbox');
+
+  await tapTab(page, 'Search');
+  await captureScreen('search-idle');
+  await searchField.fill('last');
+  await captureScreen('search-results');
+  await tapButton(page, /^Album: After the Last Train/);
+  await captureScreen('album-not-downloaded');
+  await tapButton(page, 'Back');
+  await searchField.fill('marlow');
+  await tapButton(page, /^Marlow & Fen/);
+  await captureScreen('artist-device');
+  await tapButton(page, 'Back');
+  await searchField.fill('unknown');
+  await tapButton(page, /^Unknown artist/);
+  await captureScreen('artist-unknown');
+  await tapButton(page, /^Album: Unknown album/);
+  await captureScreen('album-unknown');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Back');
+  await searchField.fill('midnight polka');
+  await captureScreen('search-no-results');
+  await tapButton(page, 'Clear search');
+  await captureScreen('search-recent');
+});
+
+test('a library without music access', async ({ app, page, createMember, captureScreen }) => {
+  await app.open();
+  await tapTab(page, 'Library');
+  await captureScreen('library-empty');
+
+  await tapButton(page, 'Allow music access');
+  await tapButton(page, "Don't allow");
+  await app.signIn(await createMember());
+  await downloadProducts(page, ['cherry-fm'], 4);
+  await captureScreen('library-denied');
+
+  await tapButton(page, 'Ask again');
+  await tapButton(page, "Don't allow");
+  await page.evaluate(() => preview.services.sessionService.signOut());
+  await captureScreen('library-blocked-locked');
+  await tapTab(page, 'Albums');
+  await tapButton(page, /^Cherry FM/);
+  await captureScreen('album-locked');
+});
+
+test('a library of 20,000 songs', async ({ app, page, touch, captureScreen }) => {
+  await app.open({ musicPermission: 'granted', extraDeviceTrackCount: 20_000 });
+  await tapTab(page, 'Library');
+
+  await touch.press(page.getByRole('slider', { name: 'Letter index' }));
+  await captureScreen('library-letter-index');
+});
