@@ -9,13 +9,19 @@ import { spacing } from '@/theme/dimensions';
 import { HomeAppBar } from './HomeAppBar';
 import { TileGrid } from './menu/TileGrid';
 import { NewsCarousel } from './NewsCarousel';
+import { RecentlyPlayedCarousel } from './RecentlyPlayedCarousel';
 import { renderTile } from './tiles/renderTile';
 import { WelcomeCard } from './WelcomeCard';
 
 export function HomeOverview() {
-  const { authStore, menuStore } = useServices();
+  const { authStore, menuStore, playHistoryStore } = useServices();
   const tiles = useStore(menuStore, (state) => state.tiles);
-  const isFirstRun = useStore(authStore, (state) => state.member === undefined);
+  const isGuest = useStore(authStore, (state) => state.member === undefined);
+  const hasNoPlays = useStore(
+    playHistoryStore,
+    ({ isLoaded, history }) => isLoaded && history.size === 0,
+  );
+  const isFirstRun = isGuest && hasNoPlays;
 
   return (
     <>
@@ -23,6 +29,7 @@ export function HomeOverview() {
       <ScreenScrollView contentContainerStyle={styles.content}>
         <TileGrid tileKeys={getVisibleKeys(tiles)} renderTile={renderTile} fillsLastRow />
         {isFirstRun && <WelcomeCard />}
+        <RecentlyPlayedCarousel />
         <NewsCarousel />
       </ScreenScrollView>
     </>

@@ -5,6 +5,7 @@ import { Carousel } from '@/components/carousel/Carousel';
 import { NewsKindLabel } from '@/components/news/NewsKindLabel';
 import { describeNewsItem } from '@/components/news/newsLabels';
 import { NewsThumbnail } from '@/components/news/NewsThumbnail';
+import { useOpenNewsItem } from '@/components/news/useOpenNewsItem';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -16,17 +17,13 @@ import { sizes, spacing } from '@/theme/dimensions';
 
 const MAX_CARD_COUNT = 8;
 const CARD_WIDTH_RANGE = { minWidth: 260, maxWidth: 300 };
-const COVER_SIZE = 64;
 
 function CompactNewsCard({ item, dateText }: { item: NewsItem; dateText: string }) {
-  const navigation = useAppNavigation();
+  const openItem = useOpenNewsItem(item.id);
   return (
-    <PressableScale
-      aria-label={describeNewsItem(item)}
-      onPress={() => navigation.navigate('NewsDetail', { newsId: item.id })}
-    >
+    <PressableScale aria-label={describeNewsItem(item)} onPress={openItem}>
       <Card style={styles.card}>
-        <NewsThumbnail item={item} size={COVER_SIZE} />
+        <NewsThumbnail item={item} />
         <View style={styles.texts}>
           <NewsKindLabel kind={item.kind} dateText={dateText} />
           <AppText variant="titleSmall" numberOfLines={1} style={styles.title}>

@@ -1,8 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useMoveActions } from '@/components/reorder/useMoveActions';
 import { IconButton } from '@/components/ui/IconButton';
-import { canHideTile, type TileKey } from '@/core/menu/menuLayout';
+import { canHideTile, getVisibleKeys, type TileKey } from '@/core/menu/menuLayout';
 import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useShowSnackbar';
 import { spacing } from '@/theme/dimensions';
@@ -11,7 +13,6 @@ import { DragDecoration } from './DragDecoration';
 import { DragHandle } from './DragHandle';
 import { TileCard } from './TileCard';
 import { TILE_DEFINITIONS } from './tileDefinitions';
-import { useTileMoveActions } from './useTileMoveActions';
 
 const HIDE_BUTTON_SIZE = 28;
 const HIDE_ICON_SIZE = 16;
@@ -19,10 +20,16 @@ const HIDE_ICON_SIZE = 16;
 export function EditableTile({ tileKey, subtitle }: { tileKey: TileKey; subtitle: string }) {
   const { menuStore, platform } = useServices();
   const showSnackbar = useShowSnackbar();
-  const moveActionProps = useTileMoveActions(tileKey);
+  const { tiles, moveTile, setTileVisible } = useStore(menuStore);
+  const { title } = TILE_DEFINITIONS[tileKey];
+  const visibleKeys = getVisibleKeys(tiles);
+  const moveActionProps = useMoveActions({
+    index: visibleKeys.indexOf(tileKey),
+    isLast: visibleKeys.at(-1) === tileKey,
+    onMove: (_fromIndex, toIndex) => moveTile(tileKey, toIndex),
+  });
 
   function hideTile() {
-    const { tiles, setTileVisible } = menuStore.getState();
     if (canHideTile(tiles)) {
       platform.haptics.trigger('light');
       setTileVisible(tileKey, false);
@@ -36,7 +43,7 @@ export function EditableTile({ tileKey, subtitle }: { tileKey: TileKey; subtitle
     <View style={styles.controls}>
       <IconButton
         icon={EyeOff}
-        label={`Hide ${TILE_DEFINITIONS[tileKey].title}`}
+        label={`Hide ${title}`}
         variant="neutral"
         color="contentSecondary"
         size={HIDE_BUTTON_SIZE}
@@ -54,7 +61,12 @@ export function EditableTile({ tileKey, subtitle }: { tileKey: TileKey; subtitle
         subtitle={subtitle}
         subtitleLineCount={1}
         accessory={controls}
-        textAccessibilityProps={moveActionProps}
+        textAccessibilityProps={{
+          accessible: true,
+          role: 'button',
+          'aria-label': `Reorder ${title}`,
+          ...moveActionProps,
+        }}
       />
     </DragDecoration>
   );

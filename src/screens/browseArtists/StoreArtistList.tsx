@@ -1,0 +1,48 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+
+import type { Artist } from '@/api/types';
+import { getArtistThumbnailUri } from '@/components/artists/getArtistThumbnailUri';
+import { StoreArtistListItem } from '@/components/artists/StoreArtistListItem';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useListContentStyle } from '@/components/ui/useListContentStyle';
+
+/** A string is a section title. */
+type Row = string | Artist;
+
+interface StoreArtistListProps {
+  /** A section without artists is omitted. */
+  sections: { title: string; artists: Artist[] }[];
+  highlight?: string;
+}
+
+export function StoreArtistList({ sections, highlight }: StoreArtistListProps) {
+  const contentStyle = useListContentStyle();
+  const rows = sections.flatMap<Row>(({ title, artists }) =>
+    artists.length > 0 ? [title, ...artists] : [],
+  );
+
+  function renderRow({ item: row }: ListRenderItemInfo<Row>) {
+    if (typeof row === 'string') return <SectionHeader title={row} />;
+    return (
+      <StoreArtistListItem
+        id={row.id}
+        name={row.name}
+        imageUri={getArtistThumbnailUri(row)}
+        highlight={highlight}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => (typeof row === 'string' ? `section:${row}` : row.id)}
+      getItemType={(row) => typeof row}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+    />
+  );
+}
