@@ -46,6 +46,10 @@ export function listTransferStates({ transferStore }: TestApp) {
   return selectTransfers(transferStore.getState()).map(({ state }) => state);
 }
 
+export function listFailureCounts(app: TestApp) {
+  return selectTransfers(app.transferStore.getState()).map(({ failureCount }) => failureCount);
+}
+
 export function getDownload({ downloadStore }: TestApp, productId = 'product-1') {
   return downloadStore.getState().products.get(productId);
 }

@@ -17,8 +17,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'openMenu', label: 'More options' }];
 interface ProductListItemProps {
   productId: string;
   describeProduct: (download: ProductDownload) => ProductTexts;
-  /** What opens the menu of a downloaded product. A long press opens it in every state. */
-  downloadedControl?: 'checkMark' | 'menuButton';
+  /** A `download` row has a menu button in place of the check mark, and plays a partial album. */
+  variant?: 'purchase' | 'download';
   onMenuPress: (productId: string) => void;
   /** Replaces the navigation to the Carry-over screen. */
   onRegisterPress?: () => void;
@@ -27,7 +27,7 @@ interface ProductListItemProps {
 export const ProductListItem = memo(function ProductListItem({
   productId,
   describeProduct,
-  downloadedControl = 'checkMark',
+  variant = 'purchase',
   onMenuPress,
   onRegisterPress,
 }: ProductListItemProps) {
@@ -38,6 +38,8 @@ export const ProductListItem = memo(function ProductListItem({
   if (!download) return null;
 
   const { product, files, status } = download;
+  const isPending = status.kind === 'queued' || status.kind === 'downloading';
+  const isIdleDownload = variant === 'download' && !isPending && status.kind !== 'failed';
   const openMenu = () => onMenuPress(productId);
 
   function handleControlPress() {
@@ -49,19 +51,17 @@ export const ProductListItem = memo(function ProductListItem({
   function handleRowPress() {
     // During an upgrade every track has a playable file, although the status is not `downloaded`.
     const isPlayable = status.kind === 'downloaded' || files.length >= product.trackIds.length;
-    if (isPlayable) playProduct();
+    if (isPlayable || isIdleDownload) playProduct();
     // A second tap must not cancel. It moves the product ahead of a backlog.
-    else if (status.kind === 'queued' || status.kind === 'downloading')
-      void downloadService.downloadProduct(productId);
+    else if (isPending) void downloadService.downloadProduct(productId);
     else handleControlPress();
   }
 
-  const control =
-    status.kind === 'downloaded' && downloadedControl === 'menuButton' ? (
-      <TrackMenuButton title={product.title} onPress={openMenu} />
-    ) : (
-      <DownloadControl title={product.title} status={status} onPress={handleControlPress} />
-    );
+  const control = isIdleDownload ? (
+    <TrackMenuButton title={product.title} onPress={openMenu} />
+  ) : (
+    <DownloadControl title={product.title} status={status} onPress={handleControlPress} />
+  );
 
   return (
     <PressableRow

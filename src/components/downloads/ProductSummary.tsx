@@ -12,6 +12,8 @@ import { sizes, spacing } from '@/theme/dimensions';
 import { FormatBadge } from './FormatBadge';
 import type { ProductTexts } from './productTexts';
 
+// With less room beside the badge, the text moves below it.
+const MIN_STATUS_TEXT_WIDTH = 72;
 const STATUS_COLORS: Partial<Record<DownloadStatus['kind'], ColorToken>> = {
   downloading: 'accentContent',
   failed: 'errorContent',
@@ -87,5 +89,5 @@ const styles = StyleSheet.create({
     rowGap: spacing[2],
     marginTop: spacing[4],
   },
-  statusText: { flexShrink: 1 },
+  statusText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_STATUS_TEXT_WIDTH },
 });

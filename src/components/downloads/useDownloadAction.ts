@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useServices';
 import { useShowSnackbar } from '@/hooks/useShowSnackbar';
 
 /** A whole product, or one of its tracks. */
-export interface DownloadTarget {
+interface DownloadTarget {
   productId: string;
   trackId?: string;
 }

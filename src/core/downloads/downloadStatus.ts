@@ -3,7 +3,7 @@ import { isPending, type FailureReason, type Transfer } from './transfer';
 
 export type Availability = 'downloadable' | 'needsRegistration' | 'ineligible';
 
-export interface DownloadProgress {
+interface DownloadProgress {
   receivedBytes: number;
   totalBytes: number;
 }

@@ -48,7 +48,7 @@ export function DownloadList({ rows }: { rows: DownloadRow[] }) {
             <ProductListItem
               productId={item.id}
               describeProduct={describeDownload}
-              downloadedControl="menuButton"
+              variant="download"
               onMenuPress={openMenu}
             />
           )

@@ -94,6 +94,17 @@ test('clears the failed downloads', async () => {
   expect(screen.getByText('Nothing downloaded yet')).toBeOnTheScreen();
 });
 
+test('plays the downloaded tracks of a partial album', async () => {
+  const { platform } = await renderDownloads(
+    (app) => app.downloadService.downloadTracks(['album-2']),
+    { products: [buildAlbum('album', 3)] },
+  );
+
+  await pressElement(screen.getByText('Harbour Lights'));
+
+  expect(platform.audioPlayer.isAudible()).toBe(true);
+});
+
 test('asks for a sign-in when a locked download is tapped', async () => {
   const app = await renderDownloads(downloadProduct);
   await actAndFlush(app.sessionService.signOut);
@@ -101,6 +112,14 @@ test('asks for a sign-in when a locked download is tapped', async () => {
   await pressElement(screen.getByText('Room 504'));
 
   expect(screen.getByRole('button', { name: 'Manage account' })).toBeOnTheScreen();
+});
+
+test('plays a product that has become ineligible', async () => {
+  const { platform } = await renderDownloads(withdrawFirstAfterDownload);
+
+  await pressElement(screen.getByText('Room 504'));
+
+  expect(platform.audioPlayer.isAudible()).toBe(true);
 });
 
 describe('"Remove download"', () => {

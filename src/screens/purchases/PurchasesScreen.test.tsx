@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import {
   buildAlbum,
@@ -92,6 +92,17 @@ describe('a row', () => {
     await pressRow('Harbour Lights');
 
     expect(screen.getByText('Downloading · 75%')).toBeOnTheScreen();
+  });
+
+  test('leads to the album, which shows the progress of each track', async () => {
+    const app = await renderPurchases({ products: [buildAlbum('album', 2)] });
+    await setBodyMode(app, 'stalled', 'album-2');
+    await pressRow('Harbour Lights');
+
+    await chooseMenuItem('Harbour Lights', 'Go to album');
+
+    const control = screen.getByRole('button', { name: 'Cancel download of Harbour Lights 2' });
+    expect(within(control).getByLabelText('Download progress')).toHaveProp('aria-valuenow', 50);
   });
 
   test('does not render for the progress of another row', async () => {

@@ -17,7 +17,7 @@ import { createTransferScheduler } from './createTransferScheduler';
 import { restoreTransfers } from './restoreTransfers';
 
 /** Selects the transfers of a product, of a track, or all of them when it is empty. */
-export type TransferFilter = Partial<Pick<Transfer, 'productId' | 'trackId'>>;
+type TransferFilter = Partial<Pick<Transfer, 'productId' | 'trackId'>>;
 
 export type DownloadService = ReturnType<typeof createDownloadService>;
 

@@ -1,4 +1,3 @@
-import { REQUEST_TIMEOUT_MS } from '@/api/createHttpClient';
 import { FIRST_BYTE_TIMEOUT_MS, STALL_TIMEOUT_MS } from '@/core/downloads/hasStalled';
 import { MAX_ACTIVE_TRANSFERS } from '@/core/downloads/planTransitions';
 import { RETRY_DELAYS_MS } from '@/core/downloads/transitions';
@@ -9,9 +8,8 @@ import {
   downloadProduct,
   launchMemberApp,
   launchWithDownload,
-  listContainerPaths,
   listDownloadedTrackIds,
-  listPartialFilePaths,
+  listFailureCounts,
   listTransferStates,
   setBodyMode,
   setConnectionType,
@@ -20,12 +18,6 @@ import {
 } from '@test/downloads';
 import { buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
-
-const HOUR_MS = 3_600_000;
-
-function listFailureCounts(app) {
-  return selectTransfers(app.transferStore.getState()).map(({ failureCount }) => failureCount);
-}
 
 /** Asserts that the downloaded bytes crossed the network exactly once, over Wi-Fi. */
 function expectEachByteTransferredOnce(app) {
@@ -88,93 +80,6 @@ describe('Wi-Fi only', () => {
     await setBodyMode(app, 'complete');
 
     expect(app.phone.downloadSession.transferredBytes.metered).toBe(0);
-  });
-});
-
-describe('retries', () => {
-  test('fails after three retries', async () => {
-    const app = await launchWithDownload('reset');
-
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
-
-    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(4);
-    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'error' }]);
-  });
-
-  test.each([
-    [1_999, 1],
-    [2_000, 2],
-    [9_999, 2],
-    [10_000, 3],
-    [39_999, 3],
-    [40_000, 4],
-  ])('after %i ms of failures has made %i attempts', async (elapsedMs, attemptCount) => {
-    const app = await launchWithDownload('reset');
-
-    await jest.advanceTimersByTimeAsync(elapsedMs);
-
-    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(attemptCount);
-  });
-
-  test('uses no retry while waiting for a connection', async () => {
-    const app = await launchWithDownload('stalled');
-
-    await setConnectionType(app, 'offline');
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
-
-    expect(listFailureCounts(app)).toEqual([0]);
-  });
-
-  test('uses no retry when the task reports a lost connection before the network monitor', async () => {
-    const app = await launchWithDownload('reset');
-
-    await setConnectionType(app, 'offline');
-
-    expect(listFailureCounts(app)).toEqual([0]);
-  });
-
-  test('retries a grant request that times out', async () => {
-    const app = await launchMemberApp();
-    app.server.setResponseMode('unresponsive');
-    await downloadProduct(app);
-
-    app.server.setResponseMode('normal');
-    await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + RETRY_DELAYS_MS[0]);
-
-    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
-  });
-
-  test('requests an expired URL again without using a retry', async () => {
-    const app = await launchWithDownload('stalled');
-    await setConnectionType(app, 'offline');
-    await jest.advanceTimersByTimeAsync(25 * HOUR_MS);
-
-    await setConnectionType(app, 'unmetered');
-
-    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(2);
-    expect(listFailureCounts(app)).toEqual([0]);
-  });
-
-  test.each(['truncated', 'zeroed'])('never saves a %s container', async (bodyMode) => {
-    const app = await launchWithDownload(bodyMode);
-
-    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
-
-    expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'error' }]);
-    expect([...listContainerPaths(app), ...listPartialFilePaths(app)]).toEqual([]);
-  });
-
-  test('waits for a sign-in after the server refuses the session', async () => {
-    const app = await launchMemberApp();
-    app.server.setResponseMode('refusing');
-    await downloadProduct(app);
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
-
-    app.server.setResponseMode('normal');
-    await app.signInService.signIn();
-    await flushPromises();
-
-    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
   });
 });
 

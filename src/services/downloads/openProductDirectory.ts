@@ -24,7 +24,7 @@ import { LYRICS_FORMAT, METADATA_FORMAT, type ProductMetadata } from './storedFo
 // An upgrade that was interrupted before its last step leaves two containers of one track.
 const QUALITIES_BY_PREFERENCE = ['hiRes', 'k320', 'video'] as const;
 
-export interface ReceivedContainer {
+interface ReceivedContainer {
   trackId: string;
   partialFilePath: string;
   format: MediaFormat;
