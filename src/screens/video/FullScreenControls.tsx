@@ -4,10 +4,12 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { applyOpacity } from '@/core/color/hexColor';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { motion } from '@/theme/effects';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { useTheme } from '@/theme/useTheme';
 
 import { CloseVideoButton } from './CloseVideoButton';
 import { useControlsVisibility } from './useControlsVisibility';
@@ -21,7 +23,9 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 export function FullScreenControls({ heading }: { heading: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { videoStore } = useServices();
+  const { colors } = useTheme();
+  const { videoStore, platform } = useServices();
+  const { Gradient } = platform.components;
   const isPlaying = useStore(videoStore, (state) => state.status === 'ready' && state.isPlaying);
   const { isVisible, toggleControls, togglePinnedControls, touchHandlers } =
     useControlsVisibility(isPlaying);
@@ -32,7 +36,13 @@ export function FullScreenControls({ heading }: { heading: ReactNode }) {
   return (
     <View style={StyleSheet.absoluteFill} {...touchHandlers}>
       <StatusBar animated hidden />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fadeStyle]}>
+        {/* The scrim alone leaves small text below a contrast of 4.5 on a white picture. */}
+        <Gradient
+          colors={[colors.scrim, applyOpacity(colors.videoBackground, 0), colors.scrim]}
+          style={layoutStyles.fill}
+        />
+      </Animated.View>
       <Pressable
         role="button"
         aria-label={isVisible ? 'Hide controls' : 'Show controls'}
@@ -45,6 +55,7 @@ export function FullScreenControls({ heading }: { heading: ReactNode }) {
       />
       <Animated.View
         aria-hidden={!isVisible}
+        pointerEvents="box-none"
         style={[styles.controls, { marginTop: insets.top, marginBottom: insets.bottom }, fadeStyle]}
       >
         <View style={styles.topRow}>
@@ -66,7 +77,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     justifyContent: 'space-between',
     paddingHorizontal: spacing.playerMargin,
     paddingVertical: spacing[16],
-    pointerEvents: 'box-none',
   },
   topRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[8], marginLeft: -spacing[12] },
 }));

@@ -16,7 +16,7 @@ export function VideoFailure({ clip }: { clip: Track | undefined }) {
   const remedy =
     clip?.availability === 'playable'
       ? {
-          message: 'Something went wrong while playing it.',
+          message: 'Your download is still on this phone.',
           action: { label: 'Retry', icon: RotateCw, onPress: videoController.play },
         }
       : {

@@ -27,7 +27,7 @@ export function VideoPicture({ artworkUri, isFullScreen }: VideoPictureProps) {
     >
       <PlayerView style={StyleSheet.absoluteFill} />
       {isLoading && (
-        <View style={[StyleSheet.absoluteFill, styles.cover]}>
+        <View style={StyleSheet.absoluteFill}>
           <ArtworkImage uri={artworkUri} />
         </View>
       )}
@@ -38,5 +38,4 @@ export function VideoPicture({ artworkUri, isFullScreen }: VideoPictureProps) {
 const styles = StyleSheet.create({
   // On a short screen, the picture yields its height to the controls.
   inline: { flexShrink: 1 },
-  cover: { opacity: 0.55 },
 });
