@@ -27,6 +27,11 @@ body,
   -webkit-tap-highlight-color: transparent;
 }
 
+/* A browser decides at the start of a touch whether it scrolls; a phone's list can still stop it. */
+[aria-label^='Reorder '] {
+  touch-action: none !important;
+}
+
 /* env() cannot be assigned, so this sets the padding that react-native-safe-area-context measures. */
 body > div[style*='safe-area-inset'] {
   padding: 47px 0 24px !important;

@@ -14,6 +14,7 @@ interface ConfirmationSheetProps extends SheetProps {
   confirmVariant?: 'destructive' | 'filled';
   /** A second choice, between the confirm button and Cancel. */
   secondaryAction?: LabeledAction;
+  cancelLabel?: string;
 }
 
 export function ConfirmationSheet({
@@ -22,6 +23,7 @@ export function ConfirmationSheet({
   onConfirm,
   confirmVariant = 'destructive',
   secondaryAction,
+  cancelLabel = 'Cancel',
   ...sheetProps
 }: ConfirmationSheetProps) {
   function selectAction(runAction: () => void) {
@@ -47,7 +49,7 @@ export function ConfirmationSheet({
             onPress={() => selectAction(secondaryAction.onPress)}
           />
         )}
-        <RoundedButton label="Cancel" variant="outlined" onPress={sheetProps.onClose} />
+        <RoundedButton label={cancelLabel} variant="outlined" onPress={sheetProps.onClose} />
       </View>
     </ModalSheet>
   );

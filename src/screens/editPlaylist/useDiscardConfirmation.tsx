@@ -28,6 +28,7 @@ export function useDiscardConfirmation(hasChanges: boolean) {
       title="Discard changes?"
       message="Your changes to this playlist haven't been saved."
       confirmLabel="Discard"
+      cancelLabel="Keep editing"
       onConfirm={() => leaveScreen(pendingAction)}
       onClose={() => setPendingAction(undefined)}
     />
