@@ -14,12 +14,12 @@ import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 export const ARTIST_IMAGE_SIZE = 56;
-const ITEM_WIDTH = 68;
+const ITEM_WIDTH = 64;
 
 function FollowedArtist({ artist, hasRecentNews }: { artist: Artist; hasRecentNews: boolean }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const width = ITEM_WIDTH * Math.min(Math.max(useWindowLayout().fontScale, 1), BAR_MAX_FONT_SCALE);
+  const width = ITEM_WIDTH * Math.min(useWindowLayout().fontScale, BAR_MAX_FONT_SCALE);
 
   return (
     <PressableScale
@@ -68,12 +68,12 @@ export function FollowedArtists({ items }: { items: NewsItem[] }) {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   list: { flexGrow: 0 },
   listContent: {
-    gap: spacing[4],
-    paddingHorizontal: spacing[14],
+    gap: spacing[8],
+    paddingHorizontal: spacing[16],
     paddingTop: spacing[4],
     paddingBottom: spacing[16],
   },
-  item: { gap: spacing[4] },
+  item: { minWidth: ITEM_WIDTH, gap: spacing[4] },
   ring: {
     alignSelf: 'center',
     padding: spacing[2],

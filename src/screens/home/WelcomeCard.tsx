@@ -11,7 +11,7 @@ import { sizes, spacing } from '@/theme/dimensions';
 
 const COVER_SIZE = 92;
 const MESSAGE_MAX_WIDTH = 260;
-const SIGN_IN_BUTTON_MIN_WIDTH = 120;
+const SIGN_IN_BUTTON_MIN_WIDTH = 136;
 
 export function WelcomeCard() {
   const { libraryService, libraryStore } = useServices();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
-import { useReducedMotion, useSharedValue, type AnimatedRef } from 'react-native-reanimated';
+import { useReducedMotion, type AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 
 import type { TileKey } from '@/core/menu/menuLayout';
@@ -9,8 +9,8 @@ import { usePlatform } from '@/hooks/usePlatform';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { motion } from '@/theme/effects';
 
-import { DRAG_DELAY_MS, DragDelayContext } from './DragHandle';
 import { TILE_GAP } from './TileGrid';
+import { HandleTouchContext, useDragActivation } from './useDragActivation';
 import { useTileColumnCount } from './useTileColumnCount';
 
 interface SortableTileGridProps {
@@ -31,7 +31,7 @@ export function SortableTileGrid({
   const { haptics } = usePlatform();
   const columnCount = useTileColumnCount();
   const isMotionReduced = useReducedMotion();
-  const dragDelayMs = useSharedValue(DRAG_DELAY_MS);
+  const { delayMs, failOffset, setIsHandleTouched } = useDragActivation();
 
   function handleDragEnd({ data, toIndex }: SortableGridDragEndParams<TileKey>) {
     haptics.trigger('medium');
@@ -40,7 +40,7 @@ export function SortableTileGrid({
   }
 
   return (
-    <DragDelayContext value={dragDelayMs}>
+    <HandleTouchContext value={setIsHandleTouched}>
       <View style={styles.grid}>
         <Sortable.Grid
           data={tileKeys}
@@ -49,7 +49,8 @@ export function SortableTileGrid({
           columnGap={TILE_GAP}
           rowGap={TILE_GAP}
           scrollableRef={scrollViewRef}
-          dragActivationDelay={dragDelayMs}
+          dragActivationDelay={delayMs}
+          dragActivationFailOffset={failOffset}
           activationAnimationDuration={motion.durationsMs.reorder}
           dropAnimationDuration={motion.durationsMs.reorder}
           activeItemScale={isMotionReduced ? 1 : motion.scales.dragged}
@@ -62,7 +63,7 @@ export function SortableTileGrid({
           onDragEnd={handleDragEnd}
         />
       </View>
-    </DragDelayContext>
+    </HandleTouchContext>
   );
 }
 

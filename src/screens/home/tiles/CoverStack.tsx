@@ -15,7 +15,7 @@ interface CoverStackProps {
   radius?: RadiusToken;
 }
 
-export function CoverStack({ uris, radius }: CoverStackProps) {
+export function CoverStack({ uris, radius = 'extraSmall' }: CoverStackProps) {
   const styles = useStyles();
   const coverCount = useWindowLayout().isNarrow ? MAX_COVER_COUNT - 1 : MAX_COVER_COUNT;
   const urisBackToFront = [...new Set(uris)].filter(Boolean).slice(0, coverCount).reverse();

@@ -1,0 +1,60 @@
+import type { Page } from '@playwright/test';
+
+import { startTileDrag } from './steps/startTileDrag';
+import { expect, test } from './support/fixtures';
+
+function getTiles(page: Page) {
+  return page.getByRole('button', {
+    name: /^(Purchases|Library|Playlists|Artist News|Carry-over|Settings),/,
+  });
+}
+
+function getEditableTiles(page: Page) {
+  return page.getByRole('button', { name: /^Reorder / });
+}
+
+test('acceptance 10: a hidden and a moved tile keep their layout after a restart', async ({
+  app,
+  page,
+  touch,
+  device,
+}) => {
+  await app.open();
+  await page.getByRole('button', { name: 'Edit menu' }).tap();
+
+  await page.getByRole('button', { name: 'Hide Artist News' }).tap();
+  await expect(page.getByRole('button', { name: 'Show Artist News' })).toBeVisible();
+  await startTileDrag({ touch, device }, page.getByTestId('playlists-drag-handle'));
+  await touch.moveTo(page.getByTestId('purchases-drag-handle'));
+  await touch.release();
+  await expect(getEditableTiles(page).first()).toContainText('Playlists');
+  await page.getByRole('button', { name: 'Done' }).tap();
+  await app.restart();
+
+  await expect(getTiles(page)).toHaveText([
+    /^Playlists/,
+    /^Purchases/,
+    /^Library/,
+    /^Carry-over/,
+    /^Settings/,
+  ]);
+});
+
+test('a long press opens edit mode, where a long press drags a tile', async ({
+  app,
+  page,
+  touch,
+  device,
+}) => {
+  await app.open();
+  await touch.press(getTiles(page).first());
+  await expect(page.getByRole('heading', { name: 'Edit menu' })).toBeVisible();
+  await touch.release();
+  const tiles = getEditableTiles(page);
+
+  await startTileDrag({ touch, device }, tiles.last());
+  await touch.moveTo(tiles.first());
+  await touch.release();
+
+  await expect(tiles.first()).toContainText('Settings');
+});
