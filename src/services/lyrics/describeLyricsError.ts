@@ -3,7 +3,7 @@ import { getApiFailure } from '@/api/apiError';
 import { LyricsFileError, type LyricsFileProblem } from './readLyricsFile';
 
 const FILE_PROBLEM_TEXTS: Record<LyricsFileProblem, string> = {
-  tooLarge: 'This lyrics file is too large. The limit is 1 MB',
+  tooLarge: 'This lyrics file is too large. The limit is 1\u00a0MB',
   notText: "This file isn't text. Choose an .lrc or .txt in UTF-8",
   noLyrics: 'This file has no lyrics in it',
 };

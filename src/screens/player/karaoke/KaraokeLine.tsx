@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -36,6 +36,9 @@ export const KaraokeLine = memo(function KaraokeLine({
     cue?.lineIndex === lineIndex ? cue.phase : undefined,
   );
   const isLooped = useStore(karaokeStore, ({ loop }) => includesLine(loop.range, lineIndex));
+  const isNext = useStore(lyricsStore, ({ cue }) => cue?.lineIndex === lineIndex - 1);
+  // The empty fill mounts one line ahead and at low priority, so that it never delays a highlight.
+  const isFillPrepared = useDeferredValue(isNext);
   const isFocused = phase === 'active' || phase === 'upcoming';
 
   const fadeStyle = useHighlightFade(isFocused ? 1 : INACTIVE_LINE_OPACITY);
@@ -55,7 +58,7 @@ export const KaraokeLine = memo(function KaraokeLine({
       {line.hasCountIn && <CountInDots lineStartMs={line.startMs} visible={phase === 'upcoming'} />}
       <Animated.View style={[fadeStyle, scaleStyle]}>
         {canFillText(line.text) ? (
-          <FillableText line={line} format={format} showsFill={isFocused} />
+          <FillableText line={line} format={format} showsFill={isFocused || isFillPrepared} />
         ) : (
           <LyricText {...format}>{line.text}</LyricText>
         )}

@@ -1,30 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePlayerLayout } from '@/screens/player/layouts/usePlayerLayout';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { KaraokeAppBar } from './KaraokeAppBar';
 import { KaraokeControls } from './KaraokeControls';
 import { KaraokeLyrics } from './KaraokeLyrics';
 
-/** In a lower landscape window, controls under the lyrics would leave room for one line. */
-const STACKED_LAYOUT_MIN_HEIGHT = 500;
 const SIDE_CONTROLS_WIDTH = 370;
 
 export function KaraokeView() {
   const insets = useSafeAreaInsets();
-  const { height, isLandscape } = useWindowLayout();
-  const isSideBySide = isLandscape && height < STACKED_LAYOUT_MIN_HEIGHT;
-  const insetStyle = { paddingTop: insets.top, paddingBottom: insets.bottom + spacing[12] };
+  const { isPhoneLandscape, paddingBottom } = usePlayerLayout();
 
   return (
-    <View style={[layoutStyles.fill, insetStyle]}>
+    <View style={[layoutStyles.fill, { paddingTop: insets.top, paddingBottom }]}>
       <KaraokeAppBar />
-      <View style={[layoutStyles.fill, isSideBySide && styles.sideBySide]}>
+      <View style={[layoutStyles.fill, isPhoneLandscape && styles.sideBySide]}>
         <KaraokeLyrics />
-        <KaraokeControls style={isSideBySide ? styles.sideControls : styles.bottomControls} />
+        <KaraokeControls style={isPhoneLandscape ? styles.sideControls : styles.bottomControls} />
       </View>
     </View>
   );

@@ -13,6 +13,7 @@ import { PracticeTile } from './PracticeTile';
 
 const RATE_RANGE = { minimum: 0.5, maximum: 1.5, step: 0.1 };
 const STEPPER_MAX_WIDTH = 160;
+const OFFSET_TILE_MIN_WIDTH = 118;
 
 function formatOffset(offsetMs: number): string {
   const secondsText = `${(Math.abs(offsetMs) / 1000).toFixed(1)} s`;
@@ -69,7 +70,6 @@ export function PracticeControls({ isSynced }: { isSynced: boolean }) {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: spacing[8], paddingHorizontal: spacing.playerMargin },
   narrowControls: { gap: spacing[6], paddingHorizontal: spacing[8] },
-  // The offset's text is longer than the speed's.
-  offsetTile: { flex: 1.15 },
+  offsetTile: { flex: 1, minWidth: OFFSET_TILE_MIN_WIDTH },
   stepper: { flex: 1, maxWidth: STEPPER_MAX_WIDTH },
 });

@@ -1,11 +1,11 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useState, type ComponentType } from 'react';
-import { View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 
 import type { TimelineLine } from '@/core/lyrics/lyricsTimeline';
 import { useServices } from '@/hooks/useServices';
-import { layoutStyles } from '@/theme/layoutStyles';
 
+import { EdgeFadeList } from './EdgeFadeList';
 import { FOCUS_POSITION, useAutoScroll } from './useAutoScroll';
 
 export interface SyncedLineProps {
@@ -48,27 +48,25 @@ export function SyncedLineList({
     [LineComponent, selectLine],
   );
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    setViewportSize(nativeEvent.layout);
+    // A rotation also emits scroll events, which are not the user's.
+    resumeAutoScroll();
+  }
+
   return (
-    <View
-      style={layoutStyles.fill}
-      onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}
-    >
-      <FlashList
-        {...listProps}
-        testID="lyric-lines"
-        data={lines}
-        keyExtractor={getLineKey}
-        renderItem={renderLine}
-        onLoad={() => setHasLoaded(true)}
-        showsVerticalScrollIndicator={false}
-        // The padding lets the first and the last line reach the focus position.
-        contentContainerStyle={{
-          ...layoutStyles.contentColumn,
-          paddingTop: viewportSize.height * FOCUS_POSITION,
-          paddingBottom: viewportSize.height * (1 - FOCUS_POSITION),
-        }}
-      />
-    </View>
+    <EdgeFadeList
+      {...listProps}
+      testID="lyric-lines"
+      data={lines}
+      keyExtractor={getLineKey}
+      renderItem={renderLine}
+      // The padding lets the first and the last line reach the focus position.
+      paddingTop={viewportSize.height * FOCUS_POSITION}
+      paddingBottom={viewportSize.height * (1 - FOCUS_POSITION)}
+      onLayout={handleLayout}
+      onLoad={() => setHasLoaded(true)}
+    />
   );
 }
 

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import type { LyricLine } from '@/core/lyrics/lyrics';
 import { spacing } from '@/theme/dimensions';
-import { layoutStyles } from '@/theme/layoutStyles';
 
+import { EDGE_FADE_INSET, EdgeFadeList } from './EdgeFadeList';
 import { LineAnnotations } from './LineAnnotations';
 import { LyricText, type LyricTextFormat } from './LyricText';
 
@@ -16,7 +15,7 @@ interface UnsyncedLineListProps {
 
 export function UnsyncedLineList({ lines, format }: UnsyncedLineListProps) {
   return (
-    <FlashList
+    <EdgeFadeList
       data={lines}
       renderItem={({ item: line }) => (
         <View style={styles.line}>
@@ -34,17 +33,16 @@ export function UnsyncedLineList({ lines, format }: UnsyncedLineListProps) {
           These lyrics aren't synced to the music
         </AppText>
       }
-      indicatorStyle="white"
-      contentContainerStyle={styles.content}
+      paddingTop={EDGE_FADE_INSET}
+      paddingBottom={EDGE_FADE_INSET}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { ...layoutStyles.contentColumn, paddingVertical: spacing[16] },
   line: {
     minHeight: spacing[24],
     paddingHorizontal: spacing.playerMargin,
-    paddingVertical: spacing[6],
+    paddingVertical: spacing[10],
   },
 });

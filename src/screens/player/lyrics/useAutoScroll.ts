@@ -13,6 +13,13 @@ const SUSPENSION_MS = 3_000;
 /** Scroll events this soon after an automatic scroll belong to its animation. */
 const AUTOMATIC_SCROLL_WINDOW_MS = 1_200;
 
+/** Where space is short, the line moves up so that the singer can still read the next one. */
+function getViewPosition(list: FlashListRef<TimelineLine>, index: number, viewportHeight: number) {
+  const freeHeight = viewportHeight - (list.getLayout(index)?.height ?? 0);
+  const maxHeightAbove = freeHeight - (list.getLayout(index + 1)?.height ?? 0);
+  return maxHeightAbove > 0 ? Math.min(FOCUS_POSITION, maxHeightAbove / freeHeight) : 0;
+}
+
 /** Keeps the focused line in view, except for 3 s after the user scrolls. */
 export function useAutoScroll(isEnabled: boolean, viewportSize: { width: number; height: number }) {
   const { lyricsStore, settingsStore } = useServices();
@@ -33,8 +40,8 @@ export function useAutoScroll(isEnabled: boolean, viewportSize: { width: number;
     setIsSuspended(true);
   }
 
-  // A screen reader or a mouse wheel scrolls without a drag event.
   function handleScroll() {
+    // A screen reader or a mouse wheel scrolls without a drag event.
     const elapsedMs = Date.now() - (automaticScrollAt.current ?? Date.now());
     if (isSuspended || elapsedMs > AUTOMATIC_SCROLL_WINDOW_MS) suspendAutoScroll();
   }
@@ -49,19 +56,20 @@ export function useAutoScroll(isEnabled: boolean, viewportSize: { width: number;
 
     function scrollToFocusedLine() {
       const index = lyricsStore.getState().cue?.lineIndex;
-      if (index === undefined) return;
-      const lineHeight = listRef.current?.getLayout(index)?.height ?? 0;
-      void listRef.current?.scrollToIndex({
+      const list = listRef.current;
+      if (index === undefined || !list) return;
+      void list.scrollToIndex({
         index,
-        viewPosition: lineHeight < viewportSize.height ? FOCUS_POSITION : 0,
+        viewPosition: getViewPosition(list, index, viewportSize.height),
         animated: isAnimated && automaticScrollAt.current !== undefined,
       });
       automaticScrollAt.current = Date.now();
     }
 
     scrollToFocusedLine();
-    return lyricsStore.subscribe((state, previous) => {
-      if (state.cue?.lineIndex !== previous.cue?.lineIndex) scrollToFocusedLine();
+    return lyricsStore.subscribe(({ cue }, previous) => {
+      // Scrolling renders the list, which would otherwise delay the highlight.
+      if (cue?.lineIndex !== previous.cue?.lineIndex) requestAnimationFrame(scrollToFocusedLine);
     });
   }, [isAnimated, isEnabled, isSuspended, lyricsStore, settings, viewportSize]);
 
