@@ -8,6 +8,7 @@ import type { DownloadStatus } from '@/core/downloads/downloadStatus';
 import type { ProductDownload } from '@/hooks/useProductDownload';
 import type { ColorToken } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/dimensions';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { FormatBadge } from './FormatBadge';
 import type { ProductTexts } from './productTexts';
@@ -25,6 +26,7 @@ interface ProductSummaryProps {
 }
 
 function StatusLine({ download: { format, status }, texts }: ProductSummaryProps) {
+  const { fontScale } = useWindowLayout();
   if (status.kind === 'ineligible') return <Badge label={INELIGIBLE_TEXT} />;
   return (
     <>
@@ -36,7 +38,7 @@ function StatusLine({ download: { format, status }, texts }: ProductSummaryProps
           variant="labelMedium"
           color={STATUS_COLORS[status.kind] ?? 'contentSecondary'}
           tabular
-          style={styles.statusText}
+          style={[styles.statusText, { flexBasis: MIN_STATUS_TEXT_WIDTH * fontScale }]}
         >
           {texts.statusText}
         </AppText>
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
     rowGap: spacing[2],
     marginTop: spacing[4],
   },
-  statusText: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_STATUS_TEXT_WIDTH },
+  statusText: { flexGrow: 1, flexShrink: 1 },
 });
