@@ -4,6 +4,9 @@ import { expect, test } from '../support/fixtures';
 
 const DOWNLOADED_PRODUCT_IDS = ['harbour-lights', 'cherry-fm', 'tide-tables', 'low-orbit'];
 const DOWNLOADED_SONG_COUNT = 14;
+const LONG_NAME = 'Symphony for a Harbour Town 「港町のための交響曲」 in Four Movements, '.repeat(
+  2,
+);
 
 function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).first().tap();
@@ -106,6 +109,48 @@ test('a library without music access', async ({ app, page, createMember, capture
   await tapTab(page, 'Albums');
   await tapButton(page, /^Cherry FM/);
   await captureScreen('album-locked');
+});
+
+test('long names', async ({ app, page, captureScreen }) => {
+  await app.open({ musicPermission: 'granted' });
+  await page.evaluate(async (longName) => {
+    const { platform, libraryService } = preview.services;
+    const items = (await platform.deviceLibrary.queryAudioItems()).slice(0, 5);
+    platform.deviceLibrary.queryAudioItems = async () =>
+      items.map((item, index) => ({
+        ...item,
+        title: longName,
+        albumTitle: longName,
+        albumArtistName: longName,
+        discNumber: index < 2 ? 1 : 2,
+      }));
+    await libraryService.scanDevice();
+  }, LONG_NAME);
+
+  await tapTab(page, 'Library');
+  await tapTab(page, 'Albums');
+  await tapButton(page, /^Symphony/);
+  await captureScreen('album-long-names');
+  await page.getByRole('link').tap();
+  await captureScreen('artist-long-name');
+});
+
+test('a device query that is slow, then fails', async ({ app, page, captureScreen }) => {
+  await app.open();
+  const query = await page.evaluateHandle(() => {
+    const resolvers = Promise.withResolvers<never>();
+    preview.services.platform.deviceLibrary.queryAudioItems = () => resolvers.promise;
+    return resolvers;
+  });
+  await tapTab(page, 'Library');
+  await tapButton(page, 'Allow music access');
+  await tapButton(page, 'Allow');
+
+  await captureScreen('library-loading');
+  await tapTab(page, 'Albums');
+  await captureScreen('library-albums-loading');
+  await query.evaluate(({ reject }) => reject(new Error('MediaStore returned no cursor')));
+  await captureScreen('library-error');
 });
 
 test('a library of 20,000 songs', async ({ app, page, touch, captureScreen }) => {

@@ -54,6 +54,7 @@ export function CollectionLayout<Item>({
       <FlashList
         contentContainerStyle={contentStyle}
         ListHeaderComponentStyle={{ paddingTop: insets.top + sizes.appBar }}
+        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
         {...listProps}
       />

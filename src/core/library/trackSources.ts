@@ -11,7 +11,7 @@ export interface TrackSources {
 /** Every track except the video clips, including the purchases that are not downloaded. */
 export const getAudioTracks = memoizeByReference(
   ({ deviceTracks, storeTracks }: TrackSources): Track[] => [
-    ...storeTracks.filter((track) => !isVideoClip(track)),
     ...deviceTracks,
+    ...storeTracks.filter((track) => !isVideoClip(track)),
   ],
 );

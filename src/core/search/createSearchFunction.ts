@@ -4,6 +4,9 @@ import { normalizeText } from '@/core/text/normalizeText';
 
 import { parseQuery } from './parseQuery';
 
+// Japanese names are written both with and without a space.
+const SPACE_BEFORE_JAPANESE_PATTERN = / (?=[ぁ-鿿])/g;
+
 interface SearchFields {
   /** A match here ranks above one in `details`. */
   name: string;
@@ -22,7 +25,8 @@ const normalizeDetail = memoizeByText(normalizeText);
 function createEntry<Item>(item: Item, fields: SearchFields): SearchEntry<Item> {
   const name = normalizeText(fields.name);
   const details = (fields.details ?? []).map((detail) => detail && normalizeDetail(detail));
-  return { item, name, text: [name, ...details].join('\n') };
+  const text = [name, ...details].join('\n').replace(SPACE_BEFORE_JAPANESE_PATTERN, '');
+  return { item, name, text };
 }
 
 /** Names that start with the query come first, then names that contain it, then the rest. */

@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
-import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
 import { FormatBadge } from '@/components/downloads/FormatBadge';
@@ -12,7 +11,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { getTouchTargetStyle } from '@/components/ui/getTouchTargetStyle';
 import { Icon } from '@/components/ui/Icon';
-import { InlineBanner } from '@/components/ui/InlineBanner';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { formatTrackSummary } from '@/core/format/formatTrackSummary';
 import type { Album } from '@/core/library/albums';
@@ -20,6 +18,8 @@ import { getStoreArtistId } from '@/core/library/artists';
 import { hasLocalFile } from '@/core/library/track';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { sizes, spacing } from '@/theme/dimensions';
+
+import { AlbumDownloadBanner } from './AlbumDownloadBanner';
 
 const ARTIST_LINK_HEIGHT = 20;
 
@@ -46,8 +46,21 @@ function ArtistLink({ album: { artistName, primaryTrack } }: { album: Album }) {
   );
 }
 
+function AlbumSummary({ album: { primaryTrack, tracks } }: { album: Album }) {
+  return (
+    <View style={styles.summary}>
+      <SourceIcon source={primaryTrack.source} />
+      <AppText variant="bodySmall" color="contentSecondary">
+        {SOURCE_LABELS[primaryTrack.source]} ·
+      </AppText>
+      <AppText variant="bodySmall" color="contentSecondary">
+        {formatTrackSummary(tracks)}
+      </AppText>
+    </View>
+  );
+}
+
 export function AlbumHeader({ album, ...playbackProps }: AlbumHeaderProps) {
-  const navigation = useAppNavigation();
   const track = album.primaryTrack;
   const isLocked = track.availability === 'locked';
   const themeSongText = describeThemeSong(track);
@@ -68,12 +81,7 @@ export function AlbumHeader({ album, ...playbackProps }: AlbumHeaderProps) {
         }
       >
         <ArtistLink album={album} />
-        <View style={[styles.line, styles.summary]}>
-          <SourceIcon source={track.source} />
-          <AppText variant="bodySmall" color="contentSecondary" style={styles.text}>
-            {SOURCE_LABELS[track.source]} · {formatTrackSummary(album.tracks)}
-          </AppText>
-        </View>
+        <AlbumSummary album={album} />
         {track.source === 'store' && (
           <View style={[styles.line, styles.badge]}>
             <FormatBadge format={track.format} variant={hasLocalFile(track) ? 'full' : 'short'} />
@@ -81,16 +89,14 @@ export function AlbumHeader({ album, ...playbackProps }: AlbumHeaderProps) {
         )}
       </CollectionHeader>
       {themeSongText ? (
-        <InlineBanner icon={Clapperboard} message={themeSongText} style={styles.banner} />
+        <View style={[styles.line, styles.themeSong]}>
+          <Icon icon={Clapperboard} size={sizes.iconSmall} color="accentContent" />
+          <AppText variant="labelLarge" style={styles.text}>
+            {themeSongText}
+          </AppText>
+        </View>
       ) : null}
-      {isLocked && (
-        <InlineBanner
-          icon={Lock}
-          message="Sign in to play your purchases"
-          action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
-          style={styles.banner}
-        />
-      )}
+      {track.source === 'store' && <AlbumDownloadBanner track={track} />}
     </>
   );
 }
@@ -98,8 +104,14 @@ export function AlbumHeader({ album, ...playbackProps }: AlbumHeaderProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
   text: { flexShrink: 1 },
-  // The artist link's touch target extends under this line.
-  summary: { pointerEvents: 'none' },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing[4],
+    // The artist link's touch target extends under this line.
+    pointerEvents: 'none',
+  },
   badge: { marginTop: spacing[6] },
-  banner: { marginHorizontal: spacing.screenMargin, marginVertical: spacing[4] },
+  themeSong: { paddingHorizontal: spacing.screenMargin, paddingVertical: spacing[6] },
 });

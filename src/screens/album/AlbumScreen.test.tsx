@@ -28,6 +28,28 @@ test.each([
   expect(listDownloadedTrackIds(app)).toEqual(['album-2']);
 });
 
+test('downloads the whole album', async () => {
+  const app = await renderAlbum();
+
+  await pressButton('Download');
+
+  expect(listDownloadedTrackIds(app)).toHaveLength(3);
+});
+
+test('says why a download is waiting', async () => {
+  await renderAlbum({ connectionType: 'metered' });
+
+  await pressButton('Download');
+
+  expect(screen.getByText('Waiting for Wi-Fi')).toBeOnTheScreen();
+});
+
+test('says that an ineligible album cannot be downloaded', async () => {
+  await renderAlbum({ products: [{ ...product, multiDeviceEligible: false }] });
+
+  expect(screen.getByText('Not available for this device')).toBeOnTheScreen();
+});
+
 test('disables Play all until a track is downloaded', async () => {
   await renderAlbum();
 

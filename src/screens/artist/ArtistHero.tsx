@@ -14,7 +14,7 @@ const COVER_BLUR_RADIUS = 40;
 const FALLBACK_ICON_SIZE = 72;
 const STATUS_BAR_SCRIM_HEIGHT = 96;
 const FADE_HEIGHT_ABOVE_NAME = 84;
-const FADE_STOPS = { opacities: [0, 0.7, 1], locations: [0, 0.5, 0.98] };
+const FADE_STOPS = { opacities: [0, 0.7, 1], locations: [0, 0.5, 0.92] };
 
 interface ArtistHeroProps {
   name: string;
@@ -42,7 +42,7 @@ export function ArtistHero({ name, summary, height, imageUri, coverUri }: Artist
           style={styles.scrim}
         />
       </View>
-      <View style={styles.texts}>
+      <View style={styles.fade}>
         <Gradient
           colors={FADE_STOPS.opacities.map((opacity) =>
             applyOpacity(colors.screenBackground, opacity),
@@ -50,21 +50,23 @@ export function ArtistHero({ name, summary, height, imageUri, coverUri }: Artist
           locations={FADE_STOPS.locations}
           style={StyleSheet.absoluteFill}
         />
-        <AppText
-          role="heading"
-          variant="displayLarge"
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {name}
-        </AppText>
-        <AppText
-          variant="bodySmall"
-          color="contentSecondary"
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {summary}
-        </AppText>
+        <View style={[layoutStyles.contentColumn, styles.texts]}>
+          <AppText
+            role="heading"
+            variant="displayLarge"
+            numberOfLines={2}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {name}
+          </AppText>
+          <AppText
+            variant="bodySmall"
+            color="contentSecondary"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {summary}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -75,10 +77,10 @@ const styles = StyleSheet.create({
   // A blur fades an image's edges, so they lie outside the hero.
   cover: { position: 'absolute', inset: -2 * COVER_BLUR_RADIUS },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: STATUS_BAR_SCRIM_HEIGHT },
+  fade: { paddingTop: FADE_HEIGHT_ABOVE_NAME },
   texts: {
     gap: spacing[2],
     paddingHorizontal: spacing.screenMargin,
-    paddingTop: FADE_HEIGHT_ABOVE_NAME,
     paddingBottom: spacing[12],
   },
 });

@@ -9,6 +9,7 @@ import { DetailTopAppBar } from '@/components/ui/DetailTopAppBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 /** The height of the hero that is still visible when the bar starts to fade in, and half-way. */
 const REMAINING_HERO_HEIGHT = { fadeStart: 190, fadeMiddle: 160 };
@@ -19,14 +20,15 @@ interface ArtistLayoutProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'>
   onShare: (() => void) | undefined;
 }
 
-/** A list whose bar floats over the hero image, and becomes opaque as the hero scrolls away. */
+/** A full-width list whose bar floats over the hero, and becomes opaque as that scrolls away. */
 export function ArtistLayout<Item>({
   name,
   heroHeight,
   onShare,
   ...listProps
 }: ArtistLayoutProps<Item>) {
-  const contentStyle = useListContentStyle();
+  const { isTablet } = useWindowLayout();
+  const { paddingBottom, flexGrow } = useListContentStyle();
   const scrollOffset = useSharedValue(0);
   const [isOverHero, setIsOverHero] = useState(true);
   const buttonVariant = isOverHero ? 'scrim' : undefined;
@@ -37,7 +39,7 @@ export function ArtistLayout<Item>({
   }
 
   return (
-    <Screen statusBarStyle={isOverHero ? 'light-content' : undefined}>
+    <Screen statusBarStyle={isOverHero && !isTablet ? 'light-content' : undefined}>
       <DetailTopAppBar
         title={name}
         scrollOffset={scrollOffset}
@@ -49,7 +51,12 @@ export function ArtistLayout<Item>({
           )
         }
       />
-      <FlashList {...listProps} contentContainerStyle={contentStyle} onScroll={handleScroll} />
+      <FlashList
+        {...listProps}
+        contentContainerStyle={{ paddingBottom, flexGrow }}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={handleScroll}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Music from 'lucide-react-native/icons/music';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LatestReleases } from '@/components/artists/LatestReleases';
@@ -20,6 +21,7 @@ import { usePurchasedArtist } from '@/hooks/usePurchasedArtist';
 import { useServices } from '@/hooks/useServices';
 import { useTrackSources } from '@/hooks/useTrackSources';
 import type { ScreenProps } from '@/navigation/routes';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { ArtistButtons } from './ArtistButtons';
@@ -89,14 +91,16 @@ export function ArtistScreen({ route: { params } }: ScreenProps<'Artist'>) {
         imageUri={storeArtist?.imageUrl}
         coverUri={findCoverTrack(albums)?.artworkUri ?? storeArtist?.latestCoverUrl}
       />
-      <ArtistButtons artistId={artistId} canPlay={canPlay} onPlay={playAll} />
-      {artistId ? <LatestReleases artistId={artistId} /> : null}
+      <View style={layoutStyles.contentColumn}>
+        <ArtistButtons artistId={artistId} canPlay={canPlay} onPlay={playAll} />
+        {artistId ? <LatestReleases artistId={artistId} /> : null}
+      </View>
     </>
   );
 
   function renderItem({ item }: { item: Track | Album }) {
     return (
-      <>
+      <View style={layoutStyles.contentColumn}>
         {item === songs[0] && <SectionHeader title="Songs" />}
         {item === albums[0] && <SectionHeader title="Albums" />}
         {'tracks' in item ? (
@@ -104,7 +108,7 @@ export function ArtistScreen({ route: { params } }: ScreenProps<'Artist'>) {
         ) : (
           <TrackListItem track={item} onPress={playFromTrack} onMenuPress={setMenuTrack} />
         )}
-      </>
+      </View>
     );
   }
 

@@ -79,6 +79,7 @@ export function IndexedList<Item extends { id: string }>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={isGrid && gridStyles.fullWidth}
         contentContainerStyle={[contentStyle, isGrid && gridStyles.grid]}
+        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={!currentSection}
         onScroll={updateScrolledLetter}
       />

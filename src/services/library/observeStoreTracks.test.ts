@@ -23,8 +23,8 @@ test('lists downloads and device tracks together', async () => {
   const { libraryStore } = await launchWithDownload({ audioItems: [buildAudioItem()] });
 
   expect(libraryStore.getState().songs).toMatchObject([
-    { source: 'store', availability: 'playable' },
     { source: 'device', availability: 'playable' },
+    { source: 'store', availability: 'playable' },
   ]);
 });
 
