@@ -1,11 +1,9 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
-import path from 'node:path';
 import getPort from 'get-port';
+import { createTemporaryDirectory } from './createTemporaryDirectory';
 import { createTemporaryDatabase } from './database';
 import { startHttpServer } from './http';
-import { DATA_DIRECTORY } from './paths';
 import { assertChromiumInstalled, assertServerPackagesInstalled } from './prerequisites';
-import { registerCleanup, runCommand, waitForTermination } from './runCommand';
+import { runCommand, waitForTermination } from './runCommand';
 import { createEndpoints } from './settings';
 import { startBackend } from './startBackend';
 import { buildStaticPreview, createStaticPreviewServer } from './staticPreview';
@@ -31,10 +29,3 @@ void runCommand(async () => {
   console.log(`Test stack ready at ${endpoints.previewUrl}`);
   await waitForTermination();
 });
-
-async function createTemporaryDirectory(namePrefix: string): Promise<string> {
-  await mkdir(DATA_DIRECTORY, { recursive: true });
-  const directory = await mkdtemp(path.join(DATA_DIRECTORY, namePrefix));
-  registerCleanup(() => rm(directory, { recursive: true }));
-  return directory;
-}
