@@ -1,6 +1,7 @@
-import type { Album } from '@/core/library/albums';
-import type { LibraryArtist } from '@/core/library/artists';
+import { getAllAlbums, type Album } from '@/core/library/albums';
+import { getAllArtists, type LibraryArtist } from '@/core/library/artists';
 import type { Track } from '@/core/library/track';
+import { getAudioTracks, type TrackSources } from '@/core/library/trackSources';
 import type { Playlist } from '@/core/playlists/playlist';
 
 import { createSearchFunction } from './createSearchFunction';
@@ -36,3 +37,16 @@ export const searchArtists = createSearchFunction((artist: LibraryArtist) => ({
 }));
 
 export const searchPlaylists = createSearchFunction(({ name }: Playlist) => ({ name }));
+
+export function searchLibrary(
+  sources: TrackSources,
+  playlists: readonly Playlist[],
+  query: string,
+) {
+  return {
+    songs: searchTracks(getAudioTracks(sources), query),
+    albums: searchAlbums(getAllAlbums(sources), query),
+    artists: searchArtists(getAllArtists(sources), query),
+    playlists: searchPlaylists(playlists, query),
+  };
+}
