@@ -57,12 +57,10 @@ export function AddToPlaylistSheet({ trackIds, onClose }: AddToPlaylistSheetProp
   }
 
   if (isCreating) return <CreatePlaylistSheet trackIds={trackIds} onClose={onClose} />;
+  if (duplicateConfirmation.sheet) return duplicateConfirmation.sheet;
   return (
-    <>
-      <ModalSheet visible title="Add to playlist" heightRatio={HEIGHT_RATIO} onClose={onClose}>
-        <PlaylistChooser onCreatePress={() => setIsCreating(true)} onSelect={selectPlaylist} />
-      </ModalSheet>
-      {duplicateConfirmation.sheet}
-    </>
+    <ModalSheet visible title="Add to playlist" heightRatio={HEIGHT_RATIO} onClose={onClose}>
+      <PlaylistChooser onCreatePress={() => setIsCreating(true)} onSelect={selectPlaylist} />
+    </ModalSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
-import { useCallback, useContext, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useContext, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { BottomBarsInsetContext } from '@/components/ui/BottomBarsInsetContext';
@@ -13,39 +13,24 @@ import type { Track } from '@/core/library/track';
 import { getTrackIds } from '@/core/playlists/entryEdits';
 import type { PlaylistEntry } from '@/core/playlists/playlist';
 import { searchTracks } from '@/core/search/searchLibrary';
-import { usePlatform } from '@/hooks/usePlatform';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 import { TrackPickerRow } from './TrackPickerRow';
+import type { TrackSelection } from './useTrackSelection';
 
 interface TrackPickerProps {
   songs: readonly Track[];
   /** The entries that the playlist already has. */
   entries: readonly PlaylistEntry[];
-  /** `trackIds` are in the order of their selection. */
+  selection: TrackSelection;
   onSubmit: (trackIds: readonly string[]) => void;
 }
 
-function useSelection() {
-  const { haptics } = usePlatform();
-  const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
-  const toggleSelection = useCallback(
-    (id: string) => {
-      haptics.trigger('light');
-      setSelectedIds((ids) =>
-        ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-      );
-    },
-    [haptics],
-  );
-  return { selectedIds, toggleSelection };
-}
-
-export function TrackPicker({ songs, entries, onSubmit }: TrackPickerProps) {
+export function TrackPicker({ songs, entries, selection, onSubmit }: TrackPickerProps) {
   const styles = useStyles();
   const bottomInset = useContext(BottomBarsInsetContext);
   const listRef = useRef<FlashListRef<Track>>(null);
-  const { selectedIds, toggleSelection } = useSelection();
+  const { selectedIds, toggleSelection } = selection;
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
   const matches = useMemo(

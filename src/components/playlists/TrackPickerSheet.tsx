@@ -15,6 +15,7 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { NoSongsToAdd } from './NoSongsToAdd';
 import { TrackPicker } from './TrackPicker';
 import { useDuplicateConfirmation } from './useDuplicateConfirmation';
+import { useTrackSelection } from './useTrackSelection';
 
 const TITLE = 'Add tracks';
 const HEIGHT_RATIO = 0.9;
@@ -34,6 +35,7 @@ export function TrackPickerSheet({ entries, onAdd, onClose }: TrackPickerSheetPr
   const navigation = useAppNavigation();
   const songs = useStore(libraryStore, (state) => state.songs);
   const isLoaded = useStore(libraryStore, (state) => state.isLoaded);
+  const selection = useTrackSelection();
   const { requestAdd, sheet: duplicateSheet } = useDuplicateConfirmation();
 
   function addTracks(trackIds: readonly string[]) {
@@ -53,6 +55,7 @@ export function TrackPickerSheet({ entries, onAdd, onClose }: TrackPickerSheetPr
       <TrackPicker
         songs={songs}
         entries={entries}
+        selection={selection}
         onSubmit={(trackIds) => requestAdd({ entries, trackIds, onAdd: addTracks })}
       />
     );
@@ -73,19 +76,11 @@ export function TrackPickerSheet({ entries, onAdd, onClose }: TrackPickerSheetPr
     </View>
   );
 
+  if (duplicateSheet) return duplicateSheet;
   return (
-    <>
-      <ModalSheet
-        visible
-        title={TITLE}
-        header={header}
-        heightRatio={HEIGHT_RATIO}
-        onClose={onClose}
-      >
-        {renderContent()}
-      </ModalSheet>
-      {duplicateSheet}
-    </>
+    <ModalSheet visible title={TITLE} header={header} heightRatio={HEIGHT_RATIO} onClose={onClose}>
+      {renderContent()}
+    </ModalSheet>
   );
 }
 

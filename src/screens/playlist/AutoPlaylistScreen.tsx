@@ -58,7 +58,6 @@ export function AutoPlaylistScreen({ route }: ScreenProps<'AutoPlaylist'>) {
         seedColor={colors[color]}
         ListHeaderComponent={header}
         ListEmptyComponent={<NoTracks kind={kind} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         data={tracks}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => (

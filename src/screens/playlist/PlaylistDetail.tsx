@@ -81,7 +81,6 @@ export function PlaylistDetail({ playlist }: { playlist: Playlist }) {
         ListEmptyComponent={
           <StatusView icon={ListMusic} title="No tracks yet" action={addAction} />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         data={entries}
         keyExtractor={(entry) => String(entry.id)}
         renderItem={({ item }) => (

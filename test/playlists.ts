@@ -1,0 +1,16 @@
+import { getTrackIds } from '@/core/playlists/entryEdits';
+import { selectSortedPlaylists } from '@/stores/playlistStore';
+
+import type { launchTestApp } from './launchTestApp';
+
+type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+
+export function createPlaylist({ playlistStore }: TestApp, trackIds: string[], name = 'Drive') {
+  return playlistStore.getState().createPlaylist(name, trackIds);
+}
+
+/** Returns each playlist's track ids by its name. */
+export function getPlaylists({ playlistStore }: TestApp) {
+  const playlists = selectSortedPlaylists(playlistStore.getState());
+  return Object.fromEntries(playlists.map(({ name, entries }) => [name, getTrackIds(entries)]));
+}
