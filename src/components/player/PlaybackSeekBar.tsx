@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
@@ -7,10 +7,16 @@ import { floorToSecond } from './floorToSecond';
 import { SeekBar } from './SeekBar';
 import { usePlaybackPosition } from './usePlaybackPosition';
 
-/** The seek bar of the music. It renders once a second; the thumb moves on the UI thread. */
+const skipSubscription = () => () => {};
+
+/** The seek bar of the music. It renders once a second, and not at all with the screen off. */
 export function PlaybackSeekBar({ centerContent }: { centerContent?: ReactNode }) {
-  const { progressStore, playbackController } = useServices();
-  const positionMs = useStore(progressStore, (state) => floorToSecond(state.positionMs));
+  const { progressStore, environmentStore, playbackController } = useServices();
+  const isForeground = useStore(environmentStore, (state) => state.isForeground);
+  const positionMs = useSyncExternalStore(
+    isForeground ? progressStore.subscribe : skipSubscription,
+    () => floorToSecond(progressStore.getState().positionMs),
+  );
   const durationMs = useStore(progressStore, (state) => state.durationMs);
   const interpolatedPositionMs = usePlaybackPosition();
 

@@ -7,6 +7,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/useServices';
 import { selectIsAdvancing } from '@/stores/playbackStore';
@@ -30,10 +31,13 @@ function animateLinearly(targetMs: number, duration: number) {
  * It never renders the calling component, and can briefly exceed the duration.
  */
 export function usePlaybackPosition(): SharedValue<number> {
-  const { playbackStore, progressStore } = useServices();
+  const { playbackStore, progressStore, environmentStore } = useServices();
+  const isForeground = useStore(environmentStore, (state) => state.isForeground);
   const interpolatedPositionMs = useSharedValue(progressStore.getState().positionMs);
 
   useEffect(() => {
+    if (!isForeground) return;
+
     function updateAnimation() {
       const { positionMs } = progressStore.getState();
       const playback = playbackStore.getState();
@@ -58,7 +62,7 @@ export function usePlaybackPosition(): SharedValue<number> {
       unsubscribeFromProgress();
       unsubscribeFromPlayback();
     };
-  }, [interpolatedPositionMs, playbackStore, progressStore]);
+  }, [interpolatedPositionMs, isForeground, playbackStore, progressStore]);
 
   return interpolatedPositionMs;
 }

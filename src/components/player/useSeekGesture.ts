@@ -7,6 +7,7 @@ import { getProgressRatio } from './getProgressRatio';
 
 // Less than the distance at which an enclosing pager starts to scroll.
 const ACTIVATION_DISTANCE = 4;
+const TAP_MAX_DISTANCE = 12;
 
 interface SeekGestureOptions {
   trackWidth: number;
@@ -46,6 +47,7 @@ export function useSeekGesture({ trackWidth, durationMs, onSeek }: SeekGestureOp
   const tap = Gesture.Tap()
     .withTestId('seek-tap')
     .enabled(durationMs > 0)
+    .maxDistance(TAP_MAX_DISTANCE)
     .onStart(({ x }) => scheduleOnRN(onSeek, getPositionMs(x)));
 
   return { gesture: Gesture.Race(pan, tap), dragPositionMs, animatedDragPositionMs };

@@ -58,6 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing[8],
     height: sizes.touchTarget,
-    marginBottom: -spacing[6],
   },
 });

@@ -16,6 +16,9 @@ import { spacing } from '@/theme/dimensions';
 import { CoverLyricsPager } from './CoverLyricsPager';
 import { usePlayerLayout } from './usePlayerLayout';
 
+/** The pager clips its pages, so it extends under the top bar to fit the cover's shadow. */
+const TOP_BAR_OVERLAP = spacing[32];
+
 function CoverPage() {
   const { safeWidth, paddingBottom } = usePlayerLayout();
   return (
@@ -33,7 +36,7 @@ function CoverPage() {
 function LyricsPage() {
   const { paddingBottom } = usePlayerLayout();
   return (
-    <>
+    <View style={styles.lyricsPage}>
       <LyricsView />
       <DragToCloseArea style={[styles.lyricsControls, { paddingBottom }]}>
         <View>
@@ -45,7 +48,7 @@ function LyricsPage() {
           <LyricSizeStepper />
         </PlayerActionBar>
       </DragToCloseArea>
-    </>
+    </View>
   );
 }
 
@@ -54,23 +57,27 @@ export function PortraitLayout({ showsLyrics }: { showsLyrics: boolean }) {
   return (
     <>
       <PlayerTopBar showsTrack={showsLyrics} />
-      <CoverLyricsPager
-        showsLyrics={showsLyrics}
-        width={safeWidth}
-        cover={<CoverPage />}
-        lyrics={<LyricsPage />}
-      />
+      <View style={styles.pager}>
+        <CoverLyricsPager
+          showsLyrics={showsLyrics}
+          width={safeWidth}
+          cover={<CoverPage />}
+          lyrics={<LyricsPage />}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  pager: { flex: 1, marginTop: -TOP_BAR_OVERLAP },
   coverPage: {
     flex: 1,
     justifyContent: 'space-between',
     gap: spacing[12],
-    paddingTop: spacing[14],
+    paddingTop: TOP_BAR_OVERLAP + spacing[14],
     paddingHorizontal: spacing.playerMargin,
   },
+  lyricsPage: { flex: 1, paddingTop: TOP_BAR_OVERLAP + spacing[8] },
   lyricsControls: { gap: spacing[16], paddingHorizontal: spacing.playerMargin },
 });

@@ -14,8 +14,8 @@ export function usePlayerLayout() {
   return {
     isPhoneLandscape,
     hasLyricsColumn: isTablet && !isPhoneLandscape,
-    /** The window's width between the side insets. */
     safeWidth: width - insets.left - insets.right,
+    safeHeight: height - insets.top - insets.bottom,
     paddingBottom: insets.bottom + (isPhoneLandscape ? spacing[8] : spacing[16]),
   };
 }

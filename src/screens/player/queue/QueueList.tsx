@@ -33,7 +33,7 @@ export function QueueList({ onClearPress }: { onClearPress: () => void }) {
         <StatusView
           icon={ListMusic}
           title="Nothing up next"
-          message="Choose “Add to queue” in the menu of any track."
+          message="Add more from any track's menu."
         />
       }
     />

@@ -1,37 +1,23 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { CurrentTrackIndicator } from '@/components/tracks/CurrentTrackIndicator';
 import { TrackSummary } from '@/components/tracks/TrackSummary';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { formatTrackSummary } from '@/core/format/formatTrackSummary';
 import type { QueueEntry } from '@/core/queue/queue';
 import { useCurrentTrack } from '@/hooks/useCurrentTrack';
-import { useServices } from '@/hooks/useServices';
+import { usePlaylistContents } from '@/hooks/usePlaylistContents';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-
-const MISSING_TRACK = { durationMs: 0 };
 
 interface QueueListHeaderProps {
   upcomingEntries: readonly QueueEntry[];
   onClearPress: () => void;
 }
 
-function useEntrySummary(entries: readonly QueueEntry[]): string {
-  const tracksById = useStore(useServices().libraryStore, (state) => state.tracksById);
-  return useMemo(
-    () =>
-      formatTrackSummary(entries.map(({ trackId }) => tracksById.get(trackId) ?? MISSING_TRACK)),
-    [entries, tracksById],
-  );
-}
-
 /** The current track, then the heading of the upcoming entries. */
 export function QueueListHeader({ upcomingEntries, onClearPress }: QueueListHeaderProps) {
   const styles = useStyles();
   const currentTrack = useCurrentTrack();
-  const upcomingSummary = useEntrySummary(upcomingEntries);
+  const { summaryText } = usePlaylistContents(upcomingEntries);
 
   return (
     <>
@@ -43,7 +29,7 @@ export function QueueListHeader({ upcomingEntries, onClearPress }: QueueListHead
       {upcomingEntries.length > 0 && (
         <SectionHeader
           variant="overline"
-          title={`Up next · ${upcomingSummary}`}
+          title={`Up next · ${summaryText}`}
           action={{ label: 'Clear', onPress: onClearPress }}
         />
       )}

@@ -5,15 +5,18 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { getPlayOrder } from '@/core/queue/queue';
 import { useServices } from '@/hooks/useServices';
+import { usePlayerLayout } from '@/screens/player/layouts/usePlayerLayout';
 
 import { QueueHeader } from './QueueHeader';
 import { QueueList } from './QueueList';
 
 const HEIGHT_RATIO = 0.72;
+const PHONE_LANDSCAPE_HEIGHT_RATIO = 0.94;
 
-/** It is open while mounted. */
+/** It is open while mounted, except while one of its actions shows a sheet of its own. */
 export function QueueSheet({ onClose }: { onClose: () => void }) {
   const { queueStore, playbackController } = useServices();
+  const { isPhoneLandscape } = usePlayerLayout();
   const [trackIdsToSave, setTrackIdsToSave] = useState<string[]>();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
@@ -24,10 +27,10 @@ export function QueueSheet({ onClose }: { onClose: () => void }) {
   return (
     <>
       <ModalSheet
-        visible
+        visible={!isConfirmingClear && !trackIdsToSave}
         title="Queue"
         header={<QueueHeader onSavePress={startSaving} onClose={onClose} />}
-        heightRatio={HEIGHT_RATIO}
+        heightRatio={isPhoneLandscape ? PHONE_LANDSCAPE_HEIGHT_RATIO : HEIGHT_RATIO}
         onClose={onClose}
       >
         <QueueList onClearPress={() => setIsConfirmingClear(true)} />
@@ -44,8 +47,6 @@ export function QueueSheet({ onClose }: { onClose: () => void }) {
         <CreatePlaylistSheet
           trackIds={trackIdsToSave}
           onClose={() => setTrackIdsToSave(undefined)}
-          // The queue would cover the snackbar that confirms the new playlist.
-          onCreated={onClose}
         />
       )}
     </>
