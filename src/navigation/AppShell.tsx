@@ -8,7 +8,10 @@ import { useServices } from '@/hooks/useServices';
 import { PlayerOverlay } from '@/screens/player/PlayerOverlay';
 import { PlayerPane } from '@/screens/player/PlayerPane';
 import { selectIsPlayerOpen } from '@/stores/playerViewStore';
+import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { ThemeProvider } from '@/theme/ThemeProvider';
+import { useTheme } from '@/theme/useTheme';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { MiniPlayerHost } from './MiniPlayerHost';
@@ -30,6 +33,7 @@ export function AppShell({
   children,
 }: ActiveRoute & { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const { colorScheme } = useTheme();
   const { isTablet, hasPlayerPane } = useWindowLayout();
   const { coveredHeight } = useBottomBarsLayout(stackRouteName);
   const isPlayerOpen = useStore(useServices().playerViewStore, selectIsPlayerOpen);
@@ -48,7 +52,9 @@ export function AppShell({
         </View>
         <PlayerOverlay />
       </SheetProvider>
-      <SnackbarHost bottomOffset={isPlayerOpen ? insets.bottom : coveredHeight} />
+      <ThemeProvider colorScheme={isPlayerOpen || isFullScreen ? 'dark' : colorScheme}>
+        <SnackbarHost bottomOffset={isPlayerOpen ? insets.bottom + spacing[8] : coveredHeight} />
+      </ThemeProvider>
     </View>
   );
 }

@@ -2,17 +2,20 @@ import { useWindowDimensions } from 'react-native';
 
 const REGULAR_PHONE_MIN_WIDTH = 360;
 const TABLET_MIN_WIDTH = 768;
+// A phone in landscape is as wide as a tablet, but not as high.
+const TABLET_MIN_HEIGHT = 480;
 const PLAYER_PANE_MIN_WIDTH = 1100;
 
 export function useWindowLayout() {
   const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
   return {
     width,
     height,
     fontScale,
     isLandscape: width > height,
     isNarrow: width < REGULAR_PHONE_MIN_WIDTH,
-    isTablet: width >= TABLET_MIN_WIDTH,
-    hasPlayerPane: width >= PLAYER_PANE_MIN_WIDTH,
+    isTablet,
+    hasPlayerPane: isTablet && width >= PLAYER_PANE_MIN_WIDTH,
   };
 }
