@@ -24,13 +24,13 @@ interface RunningServer {
 }
 
 async function closeGracefully(server: Server): Promise<void> {
-  const idlePoll = setInterval(
+  const idleConnectionInterval = setInterval(
     () => server.closeIdleConnections(),
     IDLE_CONNECTION_POLL_INTERVAL_MS,
   );
   const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(server.close(), 'close');
-  clearInterval(idlePoll);
+  clearInterval(idleConnectionInterval);
   clearTimeout(timeout);
 }
 

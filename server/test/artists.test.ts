@@ -89,7 +89,7 @@ describe('following', () => {
     expect(body).toMatchObject([{ id: 'artist-1', followed: true }]);
   });
 
-  test('ends with DELETE', async ({ member }) => {
+  test('omits an artist after DELETE', async ({ member }) => {
     await member.put('/artists/artist-1/follow').expect(204);
 
     await member.delete('/artists/artist-1/follow').expect(204);

@@ -42,7 +42,7 @@ test('keeps media and lyrics when a product is put again', async ({ server }) =>
 
 test('clears optional fields that are omitted', async ({ server }) => {
   await putProduct(server);
-  const plainProduct = await getProduct(server);
+  const minimalProduct = await getProduct(server);
   await putProduct(server, {
     themeSong: { category: 'ad', title: 'Yuzu Soda' },
     tracks: [buildTrack({ phoneticTitle: 'ゆず', artistName: 'Guest' })],
@@ -50,7 +50,7 @@ test('clears optional fields that are omitted', async ({ server }) => {
 
   await putProduct(server);
 
-  expect(await getProduct(server)).toEqual(plainProduct);
+  expect(await getProduct(server)).toEqual(minimalProduct);
 });
 
 test('deletes a track that is omitted', async ({ server }) => {
@@ -62,12 +62,19 @@ test('deletes a track that is omitted', async ({ server }) => {
   expect(await getProduct(server)).toMatchObject({ tracks: [{ id: 'track-2' }] });
 });
 
-test("refuses another product's track id and saves nothing", async ({ server }) => {
+test("refuses another product's track id", async ({ server }) => {
   await putProduct(server);
 
   const { body } = await server.admin.put('/admin/products/product-2').send(buildProduct());
 
   expect(body).toMatchObject({ status: 409, code: 'track_id_in_use' });
+});
+
+test('saves no part of a refused product', async ({ server }) => {
+  await putProduct(server);
+
+  await server.admin.put('/admin/products/product-2').send(buildProduct()).expect(409);
+
   await server.admin.get('/admin/products/product-2').expect(404);
 });
 

@@ -25,7 +25,7 @@ test("grants a hi-res file with the device's key", async ({ server, member }) =>
     body: { deviceKey },
   } = await member.get('/account/device-key');
 
-  const response = await requestGrant(member).expect('Cache-Control', 'no-store');
+  const response = await requestGrant(member);
 
   expect(response.body).toEqual({
     deviceKey,
@@ -43,6 +43,12 @@ test("grants a hi-res file with the device's key", async ({ server, member }) =>
       },
     ],
   });
+});
+
+test('sends a grant with Cache-Control: no-store', async ({ server, member }) => {
+  await putPurchasedProduct(server);
+
+  await requestGrant(member).expect(200).expect('Cache-Control', 'no-store');
 });
 
 test('grants a hi-res product at 320k on request', async ({ server, member }) => {

@@ -6,6 +6,7 @@ import { buildImage, MP3 } from './support/media.ts';
 import { toPath, type TestServer } from './support/testServer.ts';
 
 const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>');
+const UNKNOWN_IMAGE_PATH = `/images/${'0'.repeat(64)}/full.jpg`;
 
 async function publishCover(server: TestServer, image: Buffer) {
   await putProduct(server);
@@ -79,12 +80,12 @@ test('refuses more than 50 megapixels', async ({ server }) => {
   await server.admin.put('/admin/artists/artist-1/image').send(image).expect(422);
 });
 
-test('answers an unknown image with an uncached 404 that reveals no file path', async ({
-  server,
-}) => {
-  const path = `/images/${'0'.repeat(64)}/full.jpg`;
+test('forbids caching the 404 of an unknown image', async ({ server }) => {
+  await server.guest.get(UNKNOWN_IMAGE_PATH).expect(404).expect('Cache-Control', 'no-store');
+});
 
-  const { body } = await server.guest.get(path).expect(404).expect('Cache-Control', 'no-store');
+test('reveals no file path for an unknown image', async ({ server }) => {
+  const { body } = await server.guest.get(UNKNOWN_IMAGE_PATH);
 
-  expect(body.detail).toBe(`${path} was not found`);
+  expect(body.detail).toBe(`${UNKNOWN_IMAGE_PATH} was not found`);
 });

@@ -57,6 +57,14 @@ test('removes the lyrics when lines is empty', async ({ server, member }) => {
   await putLyrics(server, []);
 
   await member.get('/lyrics/track-1').expect(404);
+});
+
+test('resets lyricsRevision to 0 when the lyrics are removed', async ({ server }) => {
+  await putProduct(server);
+  await putLyrics(server, [LINE]);
+
+  await putLyrics(server, []);
+
   expect(await getLyricsRevision(server)).toBe(0);
 });
 

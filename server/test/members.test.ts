@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import {
   buildMember,
   buildPurchase,
@@ -16,7 +16,7 @@ import {
   signIn,
   submitSignInForm,
 } from './support/signIn.ts';
-import type { Client } from './support/testServer.ts';
+import type { Client, TestServer } from './support/testServer.ts';
 
 async function getDeviceKey(member: Client) {
   const response = await member.get('/account/device-key').expect(200);
@@ -94,20 +94,28 @@ test('keeps the password when it is omitted', async ({ server }) => {
   await submitSignInForm(server, { email: 'renamed@example.test' }).expect(303);
 });
 
-test.for(['member-2', 'new-member'])(
-  "refuses another member's email for %s",
-  async (memberId, { server, member }) => {
+describe.for(['member-2', 'new-member'])("putting %s with another member's email", (memberId) => {
+  async function putDuplicateEmail(server: TestServer) {
     await putMember(server, { id: 'member-2' });
-    const { body: account } = await member.get('/account');
-
-    const response = await server.admin
+    return server.admin
       .put(`/admin/members/${memberId}`)
       .send(buildMember({ email: 'MEMBER-1@example.test', displayName: 'Someone else' }));
+  }
 
-    expect(response.body).toMatchObject({ status: 409, code: 'email_in_use' });
+  test('is refused', async ({ server }) => {
+    const { body } = await putDuplicateEmail(server);
+
+    expect(body).toMatchObject({ status: 409, code: 'email_in_use' });
+  });
+
+  test('leaves the other member unchanged', async ({ server, member }) => {
+    const { body: account } = await member.get('/account');
+
+    await putDuplicateEmail(server);
+
     await member.get('/account').expect(200, account);
-  },
-);
+  });
+});
 
 test('creates many members concurrently', async ({ server, database }) => {
   await Promise.all(
@@ -119,10 +127,17 @@ test('creates many members concurrently', async ({ server, database }) => {
   ).toHaveLength(30);
 });
 
-test('returns the same 32-byte device key after another sign-in', async ({ server, member }) => {
+test('returns a 32-byte device key', async ({ member }) => {
+  expect(await getDeviceKey(member)).toHaveLength(32);
+});
+
+test('sends the device key with Cache-Control: no-store', async ({ member }) => {
+  await member.get('/account/device-key').expect(200).expect('Cache-Control', 'no-store');
+});
+
+test('returns the same device key after another sign-in', async ({ server, member }) => {
   const deviceKey = await getDeviceKey(member);
 
-  expect(deviceKey).toHaveLength(32);
   expect(await getDeviceKey(await createMemberClient(server))).toEqual(deviceKey);
 });
 

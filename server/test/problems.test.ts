@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import {
   buildMember,
   buildNewsItem,
@@ -10,6 +10,7 @@ import {
 } from './support/adminRequests.ts';
 import { test } from './support/fixtures.ts';
 import { grantFile } from './support/grantFile.ts';
+import type { Client, TestServer } from './support/testServer.ts';
 
 const MEMBER_PATH = '/admin/members/member-1';
 const PURCHASE_PATH = '/admin/members/member-1/purchases/product-1';
@@ -108,29 +109,85 @@ test.for([
 });
 
 test.for([
-  ['invalid JSON', 400, {}, '{"name":'],
-  ['invalid gzip', 400, { 'Content-Encoding': 'gzip' }, '{}'],
-  ['more than 1 MiB of JSON', 413, {}, JSON.stringify({ name: 'a'.repeat(1024 ** 2) })],
-  ['another content type', 415, { 'Content-Type': 'text/plain' }, '{}'],
-  ['another charset', 415, { 'Content-Type': 'application/json; charset=shift_jis' }, '{}'],
-] as const)('answers %s with %i', async ([, status, headers, body], { server }) => {
-  await server.admin.put(ARTIST_PATH).type('json').set(headers).send(body).expect(status);
-});
+  ['invalid JSON', 400, 'body', {}, '{"name":'],
+  ['invalid gzip', 400, 'body', { 'Content-Encoding': 'gzip' }, '{}'],
+  ['invalid Brotli', 400, 'body', { 'Content-Encoding': 'br' }, '{}'],
+  ['more than 1 MiB of JSON', 413, 'body', {}, JSON.stringify({ name: 'a'.repeat(1024 ** 2) })],
+  ['another encoding', 415, 'headers.content-encoding', { 'Content-Encoding': 'lzma' }, '{}'],
+  ['another content type', 415, 'headers.content-type', { 'Content-Type': 'text/plain' }, '{}'],
+  [
+    'another charset',
+    415,
+    'headers.content-type',
+    { 'Content-Type': 'application/json; charset=shift_jis' },
+    '{}',
+  ],
+] as const)(
+  'answers %s with %i and names %s',
+  async ([, status, field, headers, body], { server }) => {
+    const response = await server.admin.put(ARTIST_PATH).type('json').set(headers).send(body);
 
-test('answers invalid percent-encoding with 400', async ({ member }) => {
-  await member.get('/lyrics/%E0%A4%A').expect(400);
-});
+    expect(response.body).toMatchObject({ status, errors: [{ field }] });
+  },
+);
 
-test('logs the cause of a server failure without sending it', async ({
+test('names the declared Content-Encoding when the body fails to decompress', async ({
   server,
-  member,
-  mediaDirectory,
 }) => {
-  const file = await grantFile(server, member);
-  await rm(path.join(mediaDirectory, 'tracks'), { recursive: true });
+  const { body } = await server.admin.put(ARTIST_PATH).set('Content-Encoding', 'gzip').send({});
 
-  const response = await server.guest.get(file.path).expect(500);
+  expect(body.detail).toBe('body: Expected valid gzip data, as Content-Encoding declares');
+});
 
-  expect(response.text).not.toContain('ENOENT');
-  await expect.poll(() => server.logLines.join('')).toContain('ENOENT');
+test('names the body of a form with too many fields', async ({ server }) => {
+  const { body } = await server.guest.post('/auth/authorize').send('a=1&'.repeat(1001));
+
+  expect(body).toMatchObject({ status: 413, errors: [{ field: 'body' }] });
+});
+
+test('names the path with invalid percent-encoding', async ({ member }) => {
+  const { body } = await member.get('/lyrics/%E0%A4%A').expect(400);
+
+  expect(body.errors).toEqual([
+    { field: 'path', message: 'Expected percent-encoded UTF-8, received /lyrics/%E0%A4%A' },
+  ]);
+});
+
+test('names an Authorization header without a bearer token', async ({ server }) => {
+  const { body } = await server.guest.get('/account').set('Authorization', 'Token abc');
+
+  expect(body).toMatchObject({ status: 401, errors: [{ field: 'headers.authorization' }] });
+});
+
+test.for([
+  ['range', 416, 'bytes=999999-'],
+  ['if-match', 412, '"stale"'],
+  ['if-unmodified-since', 412, 'Thu, 01 Jan 1970 00:00:01 GMT'],
+] as const)(
+  'names an unmet %s header of a file request with %i',
+  async ([header, status, value], { server }) => {
+    const { body } = await server.guest.get('/assets/icon.svg').set(header, value);
+
+    expect(body).toMatchObject({ status, errors: [{ field: `headers.${header}` }] });
+  },
+);
+
+describe('the cause of a server failure', () => {
+  async function requestDeletedFile(server: TestServer, member: Client, mediaDirectory: string) {
+    const file = await grantFile(server, member);
+    await rm(path.join(mediaDirectory, 'tracks'), { recursive: true });
+    return server.guest.get(file.path).expect(500);
+  }
+
+  test('is logged', async ({ server, member, mediaDirectory }) => {
+    await requestDeletedFile(server, member, mediaDirectory);
+
+    await expect.poll(() => server.logLines.join('')).toContain('ENOENT');
+  });
+
+  test('is not sent to the client', async ({ server, member, mediaDirectory }) => {
+    const response = await requestDeletedFile(server, member, mediaDirectory);
+
+    expect(response.text).not.toContain('ENOENT');
+  });
 });

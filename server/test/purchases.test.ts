@@ -151,18 +151,18 @@ test('compresses a long response', async ({ server, member }) => {
 });
 
 describe('the ETag', () => {
-  test('gives 304 while nothing changes, also with Cache-Control: no-cache', async ({
-    server,
-    member,
-  }) => {
-    await putPurchasedProduct(server);
-    const { headers } = await member.get('/purchases');
+  test.for([{}, { 'Cache-Control': 'no-cache' }])(
+    'gives 304 while nothing changes, with request headers %o',
+    async (requestHeaders, { server, member }) => {
+      await putPurchasedProduct(server);
+      const { headers } = await member.get('/purchases');
 
-    await member
-      .get('/purchases')
-      .set({ 'If-None-Match': headers.etag, 'Cache-Control': 'no-cache' })
-      .expect(304);
-  });
+      await member
+        .get('/purchases')
+        .set({ ...requestHeaders, 'If-None-Match': headers.etag })
+        .expect(304);
+    },
+  );
 
   test('differs between members with equal revisions', async ({ server, member }) => {
     await putMember(server, { id: 'member-2' });

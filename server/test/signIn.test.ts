@@ -67,10 +67,15 @@ test('compares the email trimmed and case-insensitively', async ({ server }) => 
   await submitSignInForm(server, { email: ' Member-1@EXAMPLE.test ' }).expect(303);
 });
 
-test('shows an error and keeps the email after an incorrect password', async ({ server }) => {
+test('shows an error after an incorrect password', async ({ server }) => {
   const page = await submitSignInForm(server, { password: 'incorrect' }).expect(401);
 
   expect(page.text).toContain('Email or password is incorrect');
+});
+
+test('keeps the typed email after an incorrect password', async ({ server }) => {
+  const page = await submitSignInForm(server, { password: 'incorrect' });
+
   expect(page.text).toContain('value="member-1@example.test"');
 });
 

@@ -82,11 +82,16 @@ test('limits an address across accounts, ignoring an untrusted X-Forwarded-For',
   await submitSignInForm(server).set('X-Forwarded-For', '192.0.2.2').expect(429);
 });
 
-test('limits each IPv6 /64 network behind a trusted proxy', async ({ startInstance }) => {
-  const server = await startInstance({ TRUST_PROXY: '1' });
-  await putMember(server);
-  await exhaustAddressLimit(server, '2001:db8:0:1::1');
+test.for([
+  ['2001:db8:0:1::2', 429],
+  ['2001:db8:0:2::1', 303],
+] as const)(
+  'answers forwarded address %s with %i once 2001:db8:0:1::/64 reaches its limit',
+  async ([address, status], { startInstance }) => {
+    const server = await startInstance({ TRUST_PROXY: '1' });
+    await putMember(server);
+    await exhaustAddressLimit(server, '2001:db8:0:1::1');
 
-  await submitSignInForm(server).set('X-Forwarded-For', '2001:db8:0:1::2').expect(429);
-  await submitSignInForm(server).set('X-Forwarded-For', '2001:db8:0:2::1').expect(303);
-});
+    await submitSignInForm(server).set('X-Forwarded-For', address).expect(status);
+  },
+);

@@ -9,7 +9,7 @@ import { putProduct } from './support/adminRequests.ts';
 import { TEST_ENVIRONMENT } from './support/environment.ts';
 import { test } from './support/fixtures.ts';
 import { grantFile } from './support/grantFile.ts';
-import { buildFlac, FLAC, M4A, MP3, WEBM } from './support/media.ts';
+import { buildFlac, buildFlacWithoutSampleRate, FLAC, M4A, MP3, WEBM } from './support/media.ts';
 import type { TestServer } from './support/testServer.ts';
 
 const MEBIBYTE = 1024 ** 2;
@@ -36,7 +36,7 @@ function startUpload(server: TestServer, urlPath: string, headers = {}) {
     method: 'PUT',
     headers: { Authorization: `Bearer ${TEST_ENVIRONMENT.ADMIN_API_KEY}`, ...headers },
   });
-  // Every upload here is cut off on purpose, which raises a socket error.
+  // Every upload here is aborted or refused, which raises a socket error.
   upload.on('error', () => {});
   upload.flushHeaders();
   return upload;
@@ -50,6 +50,7 @@ describe('an upload', () => {
     ['MP4 audio', 'video', M4A],
     ['WebM', 'video', WEBM],
     ['a truncated header', 'hiRes', FLAC.subarray(0, 12)],
+    ['FLAC with a sample rate of 0', 'hiRes', buildFlacWithoutSampleRate()],
     ['text', 'k320', Buffer.from('not audio')],
     ['nothing', 'hiRes', Buffer.alloc(0)],
   ])(
@@ -64,15 +65,16 @@ describe('an upload', () => {
   );
 
   test.for([
-    [MEDIA_PATH, 4096 * MEBIBYTE + 1],
-    [IMAGE_PATH, 20 * MEBIBYTE + 1],
+    [MEDIA_PATH, 4096 * MEBIBYTE + 1, 'audio/flac'],
+    [IMAGE_PATH, 20 * MEBIBYTE + 1, 'image/png'],
+    ['/admin/artists/artist-1', MEBIBYTE + 1, 'application/json'],
   ] as const)(
     'to %s that declares %i bytes is refused before its body',
-    async ([urlPath, byteLength], { server }) => {
+    async ([urlPath, byteLength, contentType], { server }) => {
       await putProduct(server);
 
       const [response] = await once(
-        startUpload(server, urlPath, { 'Content-Length': byteLength }),
+        startUpload(server, urlPath, { 'Content-Length': byteLength, 'Content-Type': contentType }),
         'response',
       );
 

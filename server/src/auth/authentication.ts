@@ -1,13 +1,15 @@
 import type { Request } from 'express';
 import type { Config } from '../config.ts';
 import type { Database } from '../database/database.ts';
-import { ProblemError } from '../http/problem.ts';
+import { InvalidFieldError, ProblemError } from '../http/problem.ts';
 import { findSessionByAccessToken, type MemberDevice } from './authRepository.ts';
 import { areSecretsEqual, hashSecret } from './secrets.ts';
 
 function getBearerToken(request: Request): string {
   const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
-  if (!token) throw new ProblemError('unauthorized', 'Authorization: Expected a bearer token');
+  if (!token) {
+    throw new InvalidFieldError('unauthorized', 'headers.authorization', 'Expected a bearer token');
+  }
   return token;
 }
 

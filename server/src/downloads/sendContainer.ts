@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import type { RequestContext } from '../http/route.ts';
-import { ProblemError } from '../http/problem.ts';
+import { InvalidFieldError } from '../http/problem.ts';
 import { getMediaPath } from '../media/fileStorage.ts';
 import { createContainer, getContainerLength, type Container } from './container.ts';
 import { streamContainerRange, type ByteRange } from './streamContainerRange.ts';
@@ -21,9 +21,10 @@ function getRequestedRange(
   const isUnsatisfiable = ranges === -1;
   if (isUnsatisfiable) {
     response.set('Content-Range', `bytes */${containerLength}`);
-    throw new ProblemError(
+    throw new InvalidFieldError(
       'range_not_satisfiable',
-      `Range: Expected an offset below ${containerLength}`,
+      'headers.range',
+      `Expected an offset below ${containerLength}`,
     );
   }
   const isSingleByteRange = Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1;

@@ -2,46 +2,24 @@ import { STATUS_CODES } from 'node:http';
 import type { NextFunction, Request, Response } from 'express';
 import { isTransientDatabaseError } from '../database/databaseErrors.ts';
 import {
+  InvalidFieldError,
   PROBLEM_CONTENT_TYPE,
   PROBLEM_STATUSES,
   ProblemError,
   type Problem,
-  type ProblemCode,
 } from './problem.ts';
+import { isExpressClientError, translateExpressError } from './translateExpressError.ts';
 
 const DATABASE_RETRY_AFTER_SECONDS = 5;
-
-const EXPRESS_ERROR_CODES: Record<number, ProblemCode> = {
-  404: 'not_found',
-  413: 'payload_too_large',
-  415: 'unsupported_content_type',
-  416: 'range_not_satisfiable',
-};
-
-/** Express and its body parsers reject a request with an error that has a 4xx `status`. */
-function isExpressClientError(error: Error): error is Error & { status: number } {
-  return 'status' in error && typeof error.status === 'number' && error.status < 500;
-}
-
-function describeExpressError(error: Error & { status: number }, request: Request): string {
-  // These two messages quote the request body and a server file path.
-  if (error instanceof SyntaxError) return 'body: Expected a valid JSON object';
-  if (error.status === 404) return `${request.path} was not found`;
-  if ('limit' in error) return `body: Expected at most ${error.limit} bytes`;
-  return error.message;
-}
 
 function toProblemError(error: Error, request: Request): ProblemError {
   if (error instanceof ProblemError) return error;
   if (isTransientDatabaseError(error)) {
     return new ProblemError('database_unavailable', 'The database is temporarily unavailable');
   }
-  if (isExpressClientError(error)) {
-    const code = EXPRESS_ERROR_CODES[error.status] ?? 'malformed_request';
-    return new ProblemError(code, describeExpressError(error, request));
-  }
+  if (isExpressClientError(error)) return translateExpressError(error, request);
   if (error === request.errored) {
-    return new ProblemError('malformed_request', 'body: The client aborted the request');
+    return new InvalidFieldError('malformed_request', 'body', 'The client aborted the request');
   }
   return new ProblemError('internal_error', 'The server failed to handle the request');
 }
@@ -68,8 +46,9 @@ export function handleError(
   if (code === 'unauthorized') response.set('WWW-Authenticate', 'Bearer');
   // Otherwise Node reads the rest of the oversized body in order to reuse the connection.
   if (code === 'payload_too_large') response.set('Connection', 'close');
-  if (code === 'database_unavailable')
+  if (code === 'database_unavailable') {
     response.set('Retry-After', String(DATABASE_RETRY_AFTER_SECONDS));
+  }
 
   const problem: Problem = {
     title: STATUS_CODES[status] ?? code,

@@ -17,6 +17,7 @@ export const PROBLEM_STATUSES = {
   media_unavailable: 409,
   email_in_use: 409,
   track_id_in_use: 409,
+  precondition_failed: 412,
   payload_too_large: 413,
   unsupported_content_type: 415,
   range_not_satisfiable: 416,
@@ -63,9 +64,26 @@ export class NotFoundError extends ProblemError {
   }
 }
 
+function formatFieldError({ field, message }: FieldError): string {
+  return `${field}: ${message}`;
+}
+
+/** A well-formed request with invalid values. */
 export class ValidationError extends ProblemError {
   constructor(...fieldErrors: FieldError[]) {
-    const detail = fieldErrors.map(({ field, message }) => `${field}: ${message}`).join('; ');
-    super('validation_failed', detail, fieldErrors);
+    super('validation_failed', fieldErrors.map(formatFieldError).join('; '), fieldErrors);
+  }
+}
+
+/** A request that is refused, outside validation, for its path, its body or one header. */
+export class InvalidFieldError extends ProblemError {
+  constructor(code: ProblemCode, field: string, message: string) {
+    super(code, formatFieldError({ field, message }), [{ field, message }]);
+  }
+}
+
+export class PayloadTooLargeError extends InvalidFieldError {
+  constructor(maxBytes: number) {
+    super('payload_too_large', 'body', `Expected at most ${maxBytes} bytes`);
   }
 }

@@ -13,19 +13,19 @@ const MP4_BRAND_PATTERN = /\b(iso|mp4)/;
 
 const EXPECTED_FORMATS: Record<
   MediaQuality,
-  { description: string; matches(format: IFormat): boolean }
+  { description: string; matchesFormat(format: IFormat): boolean }
 > = {
-  hiRes: { description: 'a FLAC file', matches: ({ container }) => container === 'FLAC' },
-  k320: { description: 'an MP3 file', matches: ({ codec }) => codec === 'MPEG 1 Layer 3' },
+  hiRes: { description: 'a FLAC file', matchesFormat: ({ container }) => container === 'FLAC' },
+  k320: { description: 'an MP3 file', matchesFormat: ({ codec }) => codec === 'MPEG 1 Layer 3' },
   video: {
     description: 'an MP4 file with a video track',
-    matches: ({ hasVideo = false, container = '' }) =>
+    matchesFormat: ({ hasVideo = false, container = '' }) =>
       hasVideo && MP4_BRAND_PATTERN.test(container),
   },
 };
 
 async function readMediaProperties(filePath: string, quality: MediaQuality) {
-  const { description, matches } = EXPECTED_FORMATS[quality];
+  const { description, matchesFormat } = EXPECTED_FORMATS[quality];
   const formatError = new ValidationError({
     field: 'body',
     message: `Expected ${description} for quality ${quality}`,
@@ -34,10 +34,13 @@ async function readMediaProperties(filePath: string, quality: MediaQuality) {
   const { format } = await parseFile(filePath, { duration: true, skipCovers: true }).catch(() => {
     throw formatError;
   });
-  if (!matches(format) || !format.duration) throw formatError;
+  const durationMs = Math.round((format.duration ?? 0) * 1000);
+  // A header with a sample rate of 0 gives an infinite duration.
+  const hasValidDuration = durationMs > 0 && Number.isSafeInteger(durationMs);
+  if (!matchesFormat(format) || !hasValidDuration) throw formatError;
 
   return {
-    durationMs: Math.round(format.duration * 1000),
+    durationMs,
     bitDepth: quality === 'hiRes' ? (format.bitsPerSample ?? null) : null,
     sampleRateHz: quality === 'video' ? null : (format.sampleRate ?? null),
   };

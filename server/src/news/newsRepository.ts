@@ -20,20 +20,18 @@ async function listNewsIds(
   if (artistIds.length === 0) return [];
 
   const currentDate = getCurrentDate();
-  const isAfterCursor = cursor
+  const cursorCondition = cursor
     ? sql`(date < ${cursor.date} OR (date = ${cursor.date} AND id < ${cursor.id}))`
     : sql`TRUE`;
-  const newestFirst = sql`ORDER BY date DESC, id DESC LIMIT ${limit}`;
+  const pageClause = sql`ORDER BY date DESC, id DESC LIMIT ${limit}`;
   const artistQueries = artistIds.map(
     (artistId) => sql`(
       SELECT id, date FROM news
-      WHERE artist_id = ${artistId} AND date <= ${currentDate} AND ${isAfterCursor} ${newestFirst}
+      WHERE artist_id = ${artistId} AND date <= ${currentDate} AND ${cursorCondition} ${pageClause}
     )`,
   );
-  const mergedQuery = sql<{
-    id: string;
-  }>`${sql.join(artistQueries, sql` UNION ALL `)} ${newestFirst}`;
-  const { rows } = await mergedQuery.execute(database);
+  const unionQuery = sql.join(artistQueries, sql` UNION ALL `);
+  const { rows } = await sql<{ id: string }>`${unionQuery} ${pageClause}`.execute(database);
   return rows.map((row) => row.id);
 }
 

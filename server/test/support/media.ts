@@ -18,6 +18,11 @@ export function buildFlac(byteLength: number): Buffer {
   return Buffer.concat([FLAC, randomBytes(byteLength - FLAC.length)]);
 }
 
+export function buildFlacWithoutSampleRate(): Buffer {
+  const sampleRateOffset = 18;
+  return Buffer.from(FLAC).fill(0, sampleRateOffset, sampleRateOffset + 2);
+}
+
 export function buildImage({ color = '#C03020', width = 64, height = 64 } = {}): Promise<Buffer> {
   return sharp({ create: { width, height, channels: 3, background: color } })
     .png()

@@ -19,7 +19,7 @@ export async function startTestServer(environment: Record<string, string>) {
   );
   const url = `http://127.0.0.1:${server.port}`;
   const createClient = (token: string) => supertest.agent(url).auth(token, { type: 'bearer' });
-  let stopped: Promise<void> | undefined;
+  let stopPromise: Promise<void> | undefined;
 
   return {
     url,
@@ -27,7 +27,7 @@ export async function startTestServer(environment: Record<string, string>) {
     createClient,
     guest: supertest.agent(url),
     admin: createClient(TEST_ENVIRONMENT.ADMIN_API_KEY),
-    stop: () => (stopped ??= server.stop()),
+    stop: () => (stopPromise ??= server.stop()),
   };
 }
 
