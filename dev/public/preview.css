@@ -32,6 +32,12 @@ body,
   touch-action: none !important;
 }
 
+/* A covered screen keeps its layout on a phone. With rows of height 0, FlashList would mount them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* env() cannot be assigned, so this sets the padding that react-native-safe-area-context measures. */
 body > div[style*='safe-area-inset'] {
   padding: 47px 0 24px !important;
