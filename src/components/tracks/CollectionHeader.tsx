@@ -1,4 +1,3 @@
-import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,16 +8,16 @@ import { sizes, spacing } from '@/theme/dimensions';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
+import { PlayAllButton, type ListPlaybackProps } from './PlayAllButton';
+
 const MAX_TITLE_LINE_COUNT = 4;
 
-interface CollectionHeaderProps {
+interface CollectionHeaderProps extends ListPlaybackProps {
   /** An `Artwork` or `ArtworkMosaic` with `size="fill"`. */
   artwork: ReactNode;
   title: string;
   /** The lines under the title. */
   children?: ReactNode;
-  canPlay: boolean;
-  onPlay: (options: { shuffle: boolean }) => void;
   /** Follows the Shuffle button. */
   extraAction?: ReactNode;
 }
@@ -45,14 +44,7 @@ export function CollectionHeader({
         </View>
       </View>
       <View style={styles.actions}>
-        <RoundedButton
-          label="Play all"
-          icon={Play}
-          iconFilled
-          disabled={!canPlay}
-          onPress={() => onPlay({ shuffle: false })}
-          style={styles.button}
-        />
+        <PlayAllButton canPlay={canPlay} onPlay={onPlay} style={styles.button} />
         <RoundedButton
           label="Shuffle"
           icon={Shuffle}

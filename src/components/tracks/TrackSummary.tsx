@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
+import { getTrackTitle } from '@/components/player/getTrackTitle';
 import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
@@ -28,7 +29,7 @@ export function TrackSummary({ track, highlight, isCurrent = false }: TrackSumma
       <Artwork uri={track?.thumbnailUri} size={sizes.trackCover} dimmed={!isPlayable} />
       <View style={styles.texts}>
         <HighlightedText
-          text={track?.title ?? 'Unavailable track'}
+          text={getTrackTitle(track)}
           highlight={highlight}
           variant="titleSmall"
           color={isCurrent ? 'accentContent' : titleColor}

@@ -6,7 +6,7 @@ import { getDeviceAlbumKey, groupDeviceTracks } from './groupDeviceTracks';
 import { hasLocalFile, isVideoClip, type DeviceTrack, type StoreTrack, type Track } from './track';
 import type { TrackSources } from './trackSources';
 
-export const VARIOUS_ARTISTS_NAME = 'Various artists';
+const VARIOUS_ARTISTS_NAME = 'Various artists';
 
 export interface Album {
   id: string;

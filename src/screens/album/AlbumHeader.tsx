@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormatBadge } from '@/components/downloads/FormatBadge';
 import { ProductDownloadControl } from '@/components/downloads/ProductDownloadControl';
 import { CollectionHeader } from '@/components/tracks/CollectionHeader';
+import type { ListPlaybackProps } from '@/components/tracks/PlayAllButton';
 import { SourceIcon } from '@/components/tracks/SourceIcon';
 import { describeThemeSong, SOURCE_LABELS } from '@/components/tracks/trackLabels';
 import { AppText } from '@/components/ui/AppText';
@@ -23,10 +24,8 @@ import { AlbumDownloadBanner } from './AlbumDownloadBanner';
 
 const ARTIST_LINK_HEIGHT = 20;
 
-interface AlbumHeaderProps {
+interface AlbumHeaderProps extends ListPlaybackProps {
   album: Album;
-  canPlay: boolean;
-  onPlay: (options: { shuffle: boolean }) => void;
 }
 
 function ArtistLink({ album: { artistName, primaryTrack } }: { album: Album }) {

@@ -1,11 +1,7 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
 import { useStore } from 'zustand';
 
-import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { SkeletonList } from '@/components/ui/SkeletonList';
-import { StatusView } from '@/components/ui/StatusView';
-import { TopAppBar } from '@/components/ui/TopAppBar';
+import { CollectionPlaceholder } from '@/components/tracks/CollectionPlaceholder';
 import { findAlbum } from '@/core/library/albums';
 import { useServices } from '@/hooks/useServices';
 import { useTrackSources } from '@/hooks/useTrackSources';
@@ -19,20 +15,11 @@ export function AlbumScreen({ route, navigation }: ScreenProps<'Album'>) {
 
   if (album) return <AlbumDetail key={album.id} album={album} />;
   return (
-    <Screen>
-      <TopAppBar title="Album" />
-      {isLoaded ? (
-        <ScreenScrollView>
-          <StatusView
-            icon={Disc3}
-            title="Album not found"
-            message="This album is no longer in your library."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
-          />
-        </ScreenScrollView>
-      ) : (
-        <SkeletonList />
-      )}
-    </Screen>
+    <CollectionPlaceholder
+      title="Album"
+      icon={Disc3}
+      notFoundMessage="This album is no longer in your library."
+      isLoaded={isLoaded}
+    />
   );
 }

@@ -1,30 +1,20 @@
-import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { StyleSheet, View } from 'react-native';
 
 import { FollowButton } from '@/components/artists/FollowButton';
+import { PlayAllButton, type ListPlaybackProps } from '@/components/tracks/PlayAllButton';
 import { IconButton } from '@/components/ui/IconButton';
-import { RoundedButton } from '@/components/ui/RoundedButton';
 import { sizes, spacing } from '@/theme/dimensions';
 
-interface ArtistButtonsProps {
+interface ArtistButtonsProps extends ListPlaybackProps {
   /** Undefined for an artist known only from device tracks, who cannot be followed. */
   artistId: string | undefined;
-  canPlay: boolean;
-  onPlay: (options: { shuffle: boolean }) => void;
 }
 
 export function ArtistButtons({ artistId, canPlay, onPlay }: ArtistButtonsProps) {
   return (
     <View style={styles.buttons}>
-      <RoundedButton
-        label="Play all"
-        icon={Play}
-        iconFilled
-        disabled={!canPlay}
-        onPress={() => onPlay({ shuffle: false })}
-        style={styles.button}
-      />
+      <PlayAllButton canPlay={canPlay} onPlay={onPlay} style={styles.button} />
       {artistId ? <FollowButton artistId={artistId} size="medium" style={styles.button} /> : null}
       <IconButton
         label="Shuffle"

@@ -1,15 +1,14 @@
-import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { PlayAllButton, type ListPlaybackProps } from '@/components/tracks/PlayAllButton';
 import { TrackListItem } from '@/components/tracks/TrackListItem';
 import { TrackMenu } from '@/components/tracks/TrackMenu';
 import { useListPlayback } from '@/components/tracks/useListPlayback';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { RoundedButton } from '@/components/ui/RoundedButton';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { formatTrackSummary } from '@/core/format/formatTrackSummary';
 import { sortSongs } from '@/core/library/sorting';
@@ -23,10 +22,8 @@ import { LibraryList } from './LibraryList';
 
 const SHUFFLE_BUTTON_SIZE = 36;
 
-interface SongsToolbarProps {
+interface SongsToolbarProps extends ListPlaybackProps {
   songs: Track[];
-  canPlay: boolean;
-  onPlay: (options: { shuffle: boolean }) => void;
 }
 
 function SongsToolbar({ songs, canPlay, onPlay }: SongsToolbarProps) {
@@ -36,15 +33,7 @@ function SongsToolbar({ songs, canPlay, onPlay }: SongsToolbarProps) {
       <AppText variant="bodySmall" color="contentSecondary" style={layoutStyles.fill}>
         {summary}
       </AppText>
-      <RoundedButton
-        label="Play all"
-        icon={Play}
-        iconFilled
-        variant="tonal"
-        size="small"
-        disabled={!canPlay}
-        onPress={() => onPlay({ shuffle: false })}
-      />
+      <PlayAllButton canPlay={canPlay} onPlay={onPlay} variant="tonal" size="small" />
       <IconButton
         label="Shuffle"
         icon={Shuffle}
