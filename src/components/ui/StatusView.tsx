@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { AppText } from './AppText';
 import type { LabeledAction } from './LabeledAction';
 import { RecordSleeve } from './RecordSleeve';
 import { RoundedButton } from './RoundedButton';
+
+/** In a lower window, the illustration would push the button out of view. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 660;
 
 interface StatusViewProps {
   icon: LucideIcon;
@@ -19,9 +23,12 @@ interface StatusViewProps {
 
 /** Does not scroll: render it as a list's empty component or inside `ScreenScrollView`. */
 export function StatusView({ icon, title, message, action, kind = 'empty' }: StatusViewProps) {
+  const hasIllustration = useWindowLayout().height >= ILLUSTRATION_MIN_WINDOW_HEIGHT;
   return (
     <View style={[layoutStyles.centerChildren, styles.container]}>
-      <RecordSleeve icon={icon} variant={kind === 'error' ? 'destructive' : 'tonal'} />
+      {hasIllustration && (
+        <RecordSleeve icon={icon} variant={kind === 'error' ? 'destructive' : 'tonal'} />
+      )}
       <View style={styles.texts}>
         <AppText role="heading" variant="headlineSmall" centered>
           {title}

@@ -10,10 +10,10 @@ test('follows the progress events while timers are frozen', async () => {
 });
 
 test.each([
-  [0.5, 240],
-  [1, 120],
-  [1.5, 80],
-])('at rate %d, changes the line %i ms after the last progress event', async (rate, delayMs) => {
+  [0.5, 220],
+  [1, 100],
+  [1.5, 60],
+])('at rate %d, highlights a line that is 120 ms ahead after %i ms', async (rate, delayMs) => {
   const app = await launchWithLyrics();
   await app.platform.audioPlayer.advancePlayback(13_880);
   app.playbackController.setRate(rate);

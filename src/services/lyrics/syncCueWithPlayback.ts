@@ -6,6 +6,8 @@ import { selectIsAdvancing } from '@/stores/playbackStore';
 
 /** Covers a few late progress events. After that the lyrics wait for the next one. */
 const MAX_EXTRAPOLATION_MS = 1_000;
+/** About one frame, so that the highlight is on the screen when its line starts. */
+const RENDER_LEAD_MS = 20;
 /** A pause, a late event or an inexact seek can report a position this far before the cue. */
 const BACKWARD_TOLERANCE_MS = 250;
 
@@ -18,15 +20,15 @@ export function syncCueWithPlayback(context: ServiceContext): void {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let resumedAt = 0;
 
-  function getMsSinceMeasurement(): number {
+  function getExtrapolationMs(): number {
     if (!selectIsAdvancing(playbackStore.getState())) return 0;
     const elapsedMs = Date.now() - Math.max(progressStore.getState().measuredAt, resumedAt);
-    return Math.min(elapsedMs, MAX_EXTRAPOLATION_MS);
+    return Math.min(elapsedMs + RENDER_LEAD_MS, MAX_EXTRAPOLATION_MS);
   }
 
-  function estimateLyricTimeMs(elapsedMs: number): number {
+  function estimateLyricTimeMs(extrapolationMs: number): number {
     const { rate, loopRange } = playbackStore.getState();
-    const positionMs = progressStore.getState().positionMs + elapsedMs * rate;
+    const positionMs = progressStore.getState().positionMs + extrapolationMs * rate;
     // The line after a loop must not flash while the player jumps back.
     const maxPositionMs = loopRange ? loopRange.endMs - 1 : Infinity;
     return Math.min(positionMs, maxPositionMs) + selectOffsetMs(lyricsStore.getState());
@@ -47,7 +49,7 @@ export function syncCueWithPlayback(context: ServiceContext): void {
 
   function updateCue(): void {
     const { timeline, cue: previousCue } = lyricsStore.getState();
-    const timeMs = estimateLyricTimeMs(getMsSinceMeasurement());
+    const timeMs = estimateLyricTimeMs(getExtrapolationMs());
     const cueIndex = findCueIndex(timeline.cues, ignoreBackwardJitter(timeMs));
     const cue = timeline.cues[cueIndex];
     scheduleUpdate(timeMs, timeline.cues[cueIndex + 1]?.startMs);
