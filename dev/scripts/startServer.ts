@@ -1,11 +1,10 @@
 import { AUTH_CALLBACK_PATH } from '../fakes/authCallbackPath';
 import { waitForUrl } from './http';
 import { SERVER_DIRECTORY } from './paths';
-import { runInBackground } from './runCommand';
-import { runProcess } from './runProcess';
+import { runProcess, startBackgroundProcess } from './runProcess';
 import { ADMIN_API_KEY, URL_SIGNING_SECRET, type Endpoints } from './settings';
 
-const PHONE_REDIRECT_URI = 'otodana://auth/callback';
+export const PHONE_REDIRECT_URI = 'otodana://auth/callback';
 const TSX_ARGS = ['--import', 'tsx'];
 const TSX_WATCH_ARGS = [require.resolve('tsx/cli'), 'watch', '--clear-screen=false'];
 
@@ -24,17 +23,19 @@ export async function startServer(options: ServerOptions): Promise<void> {
     name: 'The migration',
     args: [...TSX_ARGS, 'src/migrate.ts'],
   });
-  runInBackground(
-    runProcess({
-      ...processOptions,
-      name: 'The server',
-      args: [...(options.restartOnChange ? TSX_WATCH_ARGS : TSX_ARGS), 'src/main.ts'],
-    }),
-  );
+  startBackgroundProcess({
+    ...processOptions,
+    name: 'The server',
+    args: [...(options.restartOnChange ? TSX_WATCH_ARGS : TSX_ARGS), 'src/main.ts'],
+  });
   await waitForUrl(`${options.endpoints.serverUrl}/health`);
 }
 
-function createServerEnvironment({ endpoints, databaseUrl, mediaDirectory }: ServerOptions) {
+export function createServerEnvironment({
+  endpoints,
+  databaseUrl,
+  mediaDirectory,
+}: Omit<ServerOptions, 'restartOnChange'>) {
   return {
     DATABASE_URL: databaseUrl,
     HOST: endpoints.bindAddress,
