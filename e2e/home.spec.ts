@@ -10,7 +10,7 @@ function getTiles(page: Page) {
 }
 
 function getEditableTiles(page: Page) {
-  return page.getByRole('button', { name: /^Reorder / });
+  return page.getByRole('button', { name: /^Move / });
 }
 
 test('acceptance 10: a hidden and a moved tile keep their layout after a restart', async ({

@@ -45,9 +45,13 @@ function addListeningHistory(page: Page) {
     const trackIds = productIds.flatMap(
       (id) => downloadStore.getState().products.get(id)?.tracks[0]?.id ?? [],
     );
-    trackIds.forEach((id, index) => playHistoryStore.getState().recordPlay(id, Date.now() - index));
-    playlistStore.getState().createPlaylist('Slow Sunday', trackIds);
-    playlistStore.getState().createPlaylist('Drive', trackIds.slice(1, 3));
+    trackIds.forEach((id, index) =>
+      playHistoryStore.getState().recordPlay(id, Date.now() - index * 60_000),
+    );
+    const { createPlaylist, renamePlaylist } = playlistStore.getState();
+    const lastEditedPlaylist = createPlaylist('Untitled', trackIds.slice(2));
+    createPlaylist('Slow Sunday', trackIds);
+    renamePlaylist(lastEditedPlaylist.id, 'Drive');
     playbackController.playTracks({ trackIds, source: { kind: 'playlist', title: 'Slow Sunday' } });
     playbackController.pause();
   }, PLAYED_PRODUCT_IDS);

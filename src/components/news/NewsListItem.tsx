@@ -27,15 +27,14 @@ export const NewsListItem = memo(function NewsListItem({ item }: { item: NewsIte
         <AppText variant="titleSmall" numberOfLines={1} style={styles.title}>
           {item.title}
         </AppText>
-        {/* A long artist name is cut in the middle, so that the date stays readable. */}
-        <AppText
-          variant="bodySmall"
-          color="contentSecondary"
-          numberOfLines={1}
-          ellipsizeMode="middle"
-        >
-          {item.artistName} · {formatCalendarDate(item.date)}
-        </AppText>
+        <View style={styles.subtitle}>
+          <AppText variant="bodySmall" color="contentSecondary" numberOfLines={1}>
+            {item.artistName} ·
+          </AppText>
+          <AppText variant="bodySmall" color="contentSecondary">
+            {formatCalendarDate(item.date)}
+          </AppText>
+        </View>
       </View>
       <Icon icon={ChevronRight} size={sizes.iconSmall} color="contentSecondary" />
     </PressableRow>
@@ -44,4 +43,6 @@ export const NewsListItem = memo(function NewsListItem({ item }: { item: NewsIte
 
 const styles = StyleSheet.create({
   title: { marginTop: spacing[2] },
+  // After a long artist name, the date wraps instead of being truncated.
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing[4] },
 });

@@ -217,7 +217,7 @@ describe('edit mode', () => {
   test('moves a tile with a screen reader action', async () => {
     await renderEditor();
 
-    fireEvent(screen.getByLabelText('Reorder Library'), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText('Move Library'), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveUp' },
     });
     await pressButton('Done');

@@ -16,7 +16,8 @@ import { useNewsFeed } from '@/hooks/useNewsFeed';
 import { sizes, spacing } from '@/theme/dimensions';
 
 const MAX_CARD_COUNT = 8;
-const CARD_WIDTH_RANGE = { minWidth: 260, maxWidth: 300 };
+/** A card widens for a date that includes its year. */
+const CARD_WIDTH_RANGE = { minWidth: 260, maxWidth: 280 };
 
 function CompactNewsCard({ item, dateText }: { item: NewsItem; dateText: string }) {
   const openItem = useOpenNewsItem(item.id);

@@ -16,7 +16,8 @@ import { indexById } from '@/core/collections/indexById';
 import { formatCalendarDate } from '@/core/news/calendarDate';
 import { useArtistDetail } from '@/hooks/useArtistDetail';
 import { useServices } from '@/hooks/useServices';
-import { spacing } from '@/theme/dimensions';
+import { radii, spacing } from '@/theme/dimensions';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 const ARTWORK_HEIGHT = 240;
 const COVER_SIZE = 192;
@@ -24,6 +25,7 @@ const MAX_RELATED_ITEM_COUNT = 5;
 
 export function NewsArticle({ item, feedItems }: { item: NewsItem; feedItems: NewsItem[] }) {
   const { artistId, artistName } = item;
+  const { isTablet } = useWindowLayout();
   const followedArtist = useStore(useServices().artistsStore, ({ followedArtists }) =>
     indexById(followedArtists).get(artistId),
   );
@@ -34,7 +36,9 @@ export function NewsArticle({ item, feedItems }: { item: NewsItem; feedItems: Ne
 
   return (
     <>
-      <NewsArtwork item={item} coverSize={COVER_SIZE} height={ARTWORK_HEIGHT} />
+      <View style={isTablet && styles.insetArtwork}>
+        <NewsArtwork item={item} coverSize={COVER_SIZE} height={ARTWORK_HEIGHT} />
+      </View>
       <View style={styles.article}>
         <View style={styles.texts}>
           <NewsKindLabel kind={item.kind} dateText={formatCalendarDate(item.date)} />
@@ -66,6 +70,11 @@ export function NewsArticle({ item, feedItems }: { item: NewsItem; feedItems: Ne
 }
 
 const styles = StyleSheet.create({
+  insetArtwork: {
+    overflow: 'hidden',
+    marginHorizontal: spacing.screenMargin,
+    borderRadius: radii.extraLarge,
+  },
   article: {
     alignItems: 'flex-start',
     gap: spacing[16],

@@ -64,7 +64,7 @@ export function EditableTile({ tileKey, subtitle }: { tileKey: TileKey; subtitle
         textAccessibilityProps={{
           accessible: true,
           role: 'button',
-          'aria-label': `Reorder ${title}`,
+          'aria-label': `Move ${title}`,
           ...moveActionProps,
         }}
       />

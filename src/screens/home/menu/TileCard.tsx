@@ -3,6 +3,7 @@ import { View, type AccessibilityProps } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { getTouchTargetStyle } from '@/components/ui/getTouchTargetStyle';
 import { IconContainer } from '@/components/ui/IconContainer';
 import type { TileKey } from '@/core/menu/menuLayout';
 import { createThemedStyles } from '@/theme/createThemedStyles';
@@ -11,6 +12,7 @@ import { TILE_DEFINITIONS } from './tileDefinitions';
 
 const TILE_HEIGHT = 102;
 const TOP_ROW_HEIGHT = 32;
+const TEXTS_HEIGHT = 36;
 
 interface TileCardProps {
   tileKey: TileKey;
@@ -40,7 +42,7 @@ export function TileCard({
         <IconContainer icon={icon} variant={isHidden ? 'muted' : 'tonal'} />
         {accessory}
       </View>
-      <View {...textAccessibilityProps}>
+      <View {...textAccessibilityProps} style={styles.texts}>
         <AppText variant="titleSmall" numberOfLines={1}>
           {title}
         </AppText>
@@ -65,6 +67,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.screenBackground,
   },
+  texts: getTouchTargetStyle({ height: TEXTS_HEIGHT }),
   topRow: {
     height: TOP_ROW_HEIGHT,
     flexDirection: 'row',
