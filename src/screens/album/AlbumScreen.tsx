@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/navigation/routes';
 
 import { AlbumDetail } from './AlbumDetail';
 
-export function AlbumScreen({ route, navigation }: ScreenProps<'Album'>) {
+export function AlbumScreen({ route }: ScreenProps<'Album'>) {
   const album = findAlbum(useTrackSources(), route.params.albumId);
   const isLoaded = useStore(useServices().libraryStore, (state) => state.isLoaded);
 
