@@ -10,9 +10,11 @@ import { remoteCommands } from './fakes/createMediaSession';
 import { createPreviewAdapters } from './fakes/createPreviewAdapters';
 import { deviceEffects } from './fakes/deviceEffects';
 import { loadFonts } from './fakes/loadFonts';
+import { preventClippedViewScrolling } from './fakes/preventClippedViewScrolling';
 
 async function startPreview() {
   configureVideoElements();
+  preventClippedViewScrolling();
   const [adapters] = await Promise.all([createPreviewAdapters(), loadFonts()]);
   const services = createAppServices(adapters);
   registerRootComponent(() => <App services={services} />);

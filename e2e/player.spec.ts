@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { waitForSheetToClose } from './steps/waitForSheetToClose';
 import { expect, test } from './support/fixtures';
 
 const getPlayer = (page: Page) => page.getByRole('dialog', { name: 'Now Playing' });
@@ -75,7 +74,6 @@ test('a track dragged to the top of the queue plays next', async ({ page, touch,
 
   await expectUpcomingTitles(page, ['Evening Watering', 'Fern Light', 'Under the Vine']);
   await page.getByRole('button', { name: 'Close queue' }).tap();
-  await waitForSheetToClose(page);
   await tapPlayerButton(page, 'Next track');
   await expect(getTitle(page)).toHaveText('Evening Watering');
   await device.expectMediaToAdvance();

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { waitForSheetToClose } from '../steps/waitForSheetToClose';
 import { expect, test } from '../support/fixtures';
 
 const PHONE_LANDSCAPE_PROJECTS = ['light', 'small-phone'];
@@ -76,7 +75,6 @@ test('player sheets', async ({ page, touch, captureScreen }) => {
   await page.getByText(/^Sleep timer/).tap();
   await captureScreen('player-sleep-timer');
   await page.getByRole('radio', { name: 'Off' }).tap();
-  await waitForSheetToClose(page);
 
   await tapButton(page, 'Queue');
   await touch.press(page.getByRole('button', { name: 'Reorder Postcard, Unsent' }), 300);

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { RoundedButton } from '@/components/ui/RoundedButton';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 const CLOSE_BUTTON_SIZE = 36;
@@ -42,6 +43,7 @@ export function QueueHeader({ onSavePress, onClose }: QueueHeaderProps) {
 
 const styles = StyleSheet.create({
   header: {
+    ...layoutStyles.contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing[8],
