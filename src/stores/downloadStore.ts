@@ -31,10 +31,23 @@ export function createDownloadStore() {
   return createStore<DownloadState>(() => ({ isLoaded: false, products: new Map() }));
 }
 
+/** Cached per product, so that a finished download reads only its own product's files again. */
+const summarizeFiles = memoizeByReference(({ files }: DownloadedProduct) => {
+  const summary = { hiRes: 0, k320: 0, video: 0, largestFileBytes: 0 };
+  for (const { format, bytes } of files.values()) {
+    summary[format.quality] += bytes;
+    summary.largestFileBytes = Math.max(summary.largestFileBytes, bytes);
+  }
+  return summary;
+});
+
 export const selectBytesByQuality = memoizeByReference(({ products }: DownloadState) => {
   const bytesByQuality = { hiRes: 0, k320: 0, video: 0 };
-  for (const { files } of products.values()) {
-    for (const { format, bytes } of files.values()) bytesByQuality[format.quality] += bytes;
+  for (const download of products.values()) {
+    const { hiRes, k320, video } = summarizeFiles(download);
+    bytesByQuality.hiRes += hiRes;
+    bytesByQuality.k320 += k320;
+    bytesByQuality.video += video;
   }
   return bytesByQuality;
 });
@@ -46,8 +59,8 @@ export function selectUsedBytes(state: DownloadState): number {
 
 export function selectLargestFileBytes({ products }: DownloadState): number {
   let largestBytes = 0;
-  for (const { files } of products.values()) {
-    for (const { bytes } of files.values()) largestBytes = Math.max(largestBytes, bytes);
+  for (const download of products.values()) {
+    largestBytes = Math.max(largestBytes, summarizeFiles(download).largestFileBytes);
   }
   return largestBytes;
 }

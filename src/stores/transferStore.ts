@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { memoizeByReference } from '@/core/collections/memoizeByReference';
+import { getSchedulableTransfers } from '@/core/downloads/getSchedulableTransfers';
 import {
   getTask,
   isPending,
@@ -91,6 +92,10 @@ const flattenTransfers = memoizeByReference((lists: TransfersByProductId) =>
   [...lists.values()].flat(),
 );
 
+const flattenSchedulableTransfers = memoizeByReference((lists: TransfersByProductId) =>
+  getSchedulableTransfers(lists.values()),
+);
+
 const indexByTaskId = memoizeByReference((transfers: readonly Transfer[]) => {
   const transfersByTaskId = new Map<string, Transfer>();
   for (const transfer of transfers) {
@@ -104,8 +109,13 @@ export function selectTransfers(state: TransferState): readonly Transfer[] {
   return flattenTransfers(state.transfersByProductId);
 }
 
+/** Includes every transfer that has a task, is in backoff or can start next. */
+export function selectSchedulableTransfers(state: TransferState): readonly Transfer[] {
+  return flattenSchedulableTransfers(state.transfersByProductId);
+}
+
 export function selectTransfersByTaskId(state: TransferState): ReadonlyMap<string, Transfer> {
-  return indexByTaskId(selectTransfers(state));
+  return indexByTaskId(selectSchedulableTransfers(state));
 }
 
 export function selectTransfer(state: TransferState, key: TransferKey): Transfer | undefined {

@@ -1,11 +1,11 @@
 /** Caches one result per argument. The argument must be immutable, as store state is. */
-export function memoizeByReference<Argument extends object, Result extends object>(
+export function memoizeByReference<Argument extends object, Result>(
   compute: (argument: Argument) => Result,
 ): (argument: Argument) => Result {
   const results = new WeakMap<Argument, Result>();
   return (argument) => {
     const cachedResult = results.get(argument);
-    if (cachedResult) return cachedResult;
+    if (cachedResult !== undefined) return cachedResult;
     const result = compute(argument);
     results.set(argument, result);
     return result;

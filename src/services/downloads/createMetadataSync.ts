@@ -12,6 +12,8 @@ import type { DownloadRepository } from './createDownloadRepository';
 import { mergeCatalogEntry } from './mergeCatalogEntry';
 import { catalogEntrySchema } from './storedFormats';
 
+const SYNC_BATCH_SIZE = 100;
+
 function isSaved(entry: CatalogEntry, { product, tracks }: CatalogEntry): boolean {
   // Parsing is slow, and only matters when a newer server sends fields that are not stored.
   return (
@@ -55,9 +57,13 @@ export function createMetadataSync(context: ServiceContext, repository: Download
 
   const syncProducts = coalesceCalls(async () => {
     if (!downloadStore.getState().isLoaded) return;
-    for (const productId of await repository.listProductIds()) {
+    const productIds = await repository.listProductIds();
+    for (const [index, productId] of productIds.entries()) {
       // A write fails on a full disk, and is repeated after the next refresh.
       await syncProduct(productId).catch(() => {});
+      // An unchanged product awaits no I/O, so without this a large library would block touches.
+      if ((index + 1) % SYNC_BATCH_SIZE === 0)
+        await new Promise<void>((resolve) => setTimeout(resolve, 0));
     }
   });
 

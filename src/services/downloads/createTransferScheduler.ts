@@ -9,7 +9,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { selectHasActiveSession } from '@/stores/authStore';
 import { observeStore } from '@/stores/observeStore';
 import { selectHasData } from '@/stores/syncState';
-import { selectTransfers, selectTransfersByTaskId } from '@/stores/transferStore';
+import { selectSchedulableTransfers, selectTransfersByTaskId } from '@/stores/transferStore';
 
 import type { DownloadRepository } from './createDownloadRepository';
 import { createGrantCache } from './createGrantCache';
@@ -33,7 +33,7 @@ export function createTransferScheduler(
   const { putTransfers, setProgress } = transferStore.getState();
   const grants = createGrantCache(context.memberApi);
   const steps = createTransferSteps(context, { repository, tasks, grants });
-  const getTransfers = () => selectTransfers(transferStore.getState());
+  const getTransfers = () => selectSchedulableTransfers(transferStore.getState());
   let lastEventAt = 0;
   let foregroundedAt = 0;
   let reconciledAt = 0;
