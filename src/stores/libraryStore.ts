@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { SORT_ORDERS, type SortOrder } from '@/core/library/sortOrder';
-import { hasLocalFile, type Track } from '@/core/library/track';
+import { hasLocalFile, isVideoClip, type StoreTrack, type Track } from '@/core/library/track';
 import { getAudioTracks, type TrackSources } from '@/core/library/trackSources';
 
 import type { PersistedFields } from './persistence/createPersistence';
@@ -28,6 +29,8 @@ export interface LibraryState extends SavedLibraryFields {
   songs: Track[];
   /** Changes no state when the tracks are the same objects as before. */
   updateSources(changes: Partial<TrackSources>): void;
+  /** Does for one product what `updateSources` does, without indexing the other tracks again. */
+  updateProductTracks(productId: string, tracks: StoreTrack[]): void;
   setSortOrder(tab: LibraryTab, sortOrder: SortOrder): void;
 }
 
@@ -52,6 +55,24 @@ function applySourceChanges(state: LibraryState, changes: Partial<TrackSources>)
   return { sources, tracksById, songs };
 }
 
+function applyProductChange(state: LibraryState, productId: string, tracks: StoreTrack[]) {
+  const { deviceTracks, storeTracks } = state.sources;
+  const previousTracks = storeTracks.filter((track) => track.productId === productId);
+  if (shallow(previousTracks, tracks)) return state;
+
+  const tracksById = new Map(state.tracksById);
+  previousTracks.forEach((track) => tracksById.delete(track.id));
+  tracks.forEach((track) => tracksById.set(track.id, track));
+
+  const isUnaffected = (track: Track) => track.source !== 'store' || track.productId !== productId;
+  const productSongs = tracks.filter((track) => hasLocalFile(track) && !isVideoClip(track));
+  return {
+    tracksById,
+    sources: { deviceTracks, storeTracks: storeTracks.filter(isUnaffected).concat(tracks) },
+    songs: state.songs.filter(isUnaffected).concat(productSongs),
+  };
+}
+
 export function createLibraryStore() {
   return createStore<LibraryState>((set) => ({
     isLoaded: false,
@@ -62,6 +83,8 @@ export function createLibraryStore() {
     tracksById: new Map(),
     songs: [],
     updateSources: (changes) => set((state) => applySourceChanges(state, changes)),
+    updateProductTracks: (productId, tracks) =>
+      set((state) => applyProductChange(state, productId, tracks)),
     setSortOrder: (tab, sortOrder) =>
       set(({ sortOrders }) => ({ sortOrders: { ...sortOrders, [tab]: sortOrder } })),
   }));

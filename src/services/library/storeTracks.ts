@@ -2,6 +2,7 @@ import type { Artist, CatalogTrack, Product, Purchases } from '@/api/types';
 import { indexById } from '@/core/collections/indexById';
 import type { StoreTrack } from '@/core/library/track';
 import type { DownloadedProduct } from '@/stores/downloadStore';
+import { selectCatalogEntry } from '@/stores/selectCatalogEntry';
 
 function convertToStoreTrack(track: CatalogTrack, product: Product, artists: Artist[]): StoreTrack {
   const artist = indexById(artists).get(product.artistId);
@@ -30,12 +31,10 @@ function convertToStoreTrack(track: CatalogTrack, product: Product, artists: Art
   };
 }
 
-export function createPurchasedTracks({ products, tracks, artists }: Purchases): StoreTrack[] {
-  const productsById = indexById(products);
-  return tracks.flatMap((track) => {
-    const product = productsById.get(track.productId);
-    return product ? convertToStoreTrack(track, product, artists) : [];
-  });
+export function createPurchasedTracks(purchases: Purchases, productId: string): StoreTrack[] {
+  const entry = selectCatalogEntry(purchases, productId);
+  if (!entry) return [];
+  return entry.tracks.map((track) => convertToStoreTrack(track, entry.product, purchases.artists));
 }
 
 /** Returns every track of the product, whether or not it has a file. */
