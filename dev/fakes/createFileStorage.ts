@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { FileStorage, SequentialReader, SequentialWriter } from '@/platform/fileStorage';
 
+import { indexDirectories } from './indexDirectories';
 import type { PersistentMap } from './openPersistentMap';
 import type { PreviewSwitches } from './previewSwitches';
 
@@ -10,19 +11,28 @@ const MISSING_FILE_URI = 'data:,';
 /** On a phone, a deleted file stays readable for the player that has it open. */
 const URL_REVOCATION_DELAY_MS = 60_000;
 
+/** Text stays a string, because IndexedDB takes seconds to load thousands of Blobs. */
+export type StoredFile = Blob | string;
+
 export interface BlobFileStorage extends FileStorage {
   writeBlob(path: string, blob: Blob): Promise<void>;
 }
 
-/** Stores each file as a Blob under its path. A directory exists while it contains a file. */
+/** Stores each file under its path. A directory exists while it contains a file. */
 export function createFileStorage(
-  files: PersistentMap<Blob>,
+  files: PersistentMap<StoredFile>,
   switchStore: StoreApi<PreviewSwitches>,
 ): BlobFileStorage {
   const objectUrls = new Map<string, string>();
+  let namesByDirectory: Map<string, Set<string>> | undefined;
+
+  function findBlob(path: string): Blob | undefined {
+    const file = files.get(path);
+    return typeof file === 'string' ? new Blob([file]) : file;
+  }
 
   function getBlob(path: string): Blob {
-    const blob = files.get(path);
+    const blob = findBlob(path);
     if (!blob) {
       throw new Error(`No file at path "${path}"`);
     }
@@ -41,36 +51,42 @@ export function createFileStorage(
     return [...files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
   }
 
-  async function replaceFile(path: string, blob: Blob): Promise<void> {
+  async function replaceFile(path: string, file: StoredFile): Promise<void> {
     releaseObjectUrl(path);
-    await files.set(path, blob);
+    namesByDirectory = undefined;
+    await files.set(path, file);
   }
 
   async function deleteFile(path: string): Promise<void> {
     releaseObjectUrl(path);
+    namesByDirectory = undefined;
     await files.delete(path);
   }
 
-  async function writeBlob(path: string, blob: Blob): Promise<void> {
+  async function storeFile(path: string, file: StoredFile): Promise<void> {
     if (switchStore.getState().isStorageFull) {
       throw new Error(`No space left on device for path "${path}"`);
     }
-    await replaceFile(path, blob);
+    await replaceFile(path, file);
   }
 
   return {
     async listDirectory(directoryPath) {
-      const names = listFilesBelow(directoryPath).flatMap((path) =>
-        path.slice(directoryPath.length + 1).split('/', 1),
-      );
-      return [...new Set(names)];
+      namesByDirectory ??= indexDirectories(files.keys());
+      return [...(namesByDirectory.get(directoryPath) ?? [])];
     },
-    getFileSize: async (path) => files.get(path)?.size,
-    readText: async (path) => files.get(path)?.text(),
-    writeBlob,
-    writeFile: (path, contents) => writeBlob(path, new Blob([contents.slice()])),
+    getFileSize: async (path) => findBlob(path)?.size,
+    async readText(path) {
+      const file = files.get(path);
+      // As on a phone, the result arrives in a later task.
+      await new Promise((resolve) => setTimeout(resolve));
+      return file instanceof Blob ? file.text() : file;
+    },
+    writeBlob: storeFile,
+    writeFile: (path, contents) =>
+      storeFile(path, typeof contents === 'string' ? contents : new Blob([contents.slice()])),
     openReader: async (path) => createBlobReader(getBlob(path)),
-    openWriter: async (path) => createBlobWriter((blob) => writeBlob(path, blob)),
+    openWriter: async (path) => createBlobWriter((blob) => storeFile(path, blob)),
     async moveFile(sourcePath, destinationPath) {
       const blob = getBlob(sourcePath);
       await Promise.all([replaceFile(destinationPath, blob), deleteFile(sourcePath)]);
@@ -79,7 +95,7 @@ export function createFileStorage(
       await Promise.all([path, ...listFilesBelow(path)].map(deleteFile));
     },
     getUri(path) {
-      const blob = files.get(path);
+      const blob = findBlob(path);
       if (blob && !objectUrls.has(path)) {
         objectUrls.set(path, URL.createObjectURL(blob));
       }

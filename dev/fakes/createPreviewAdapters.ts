@@ -10,7 +10,7 @@ import { authBrowser } from './authBrowser';
 import { createCachedImage } from './createCachedImage';
 import { createDeviceLibrary } from './createDeviceLibrary';
 import { createFileDownloader, type DownloadTask } from './createFileDownloader';
-import { createFileStorage } from './createFileStorage';
+import { createFileStorage, type StoredFile } from './createFileStorage';
 import { createForegroundMonitor } from './createForegroundMonitor';
 import { createMediaSession } from './createMediaSession';
 import { deviceEffectAdapters } from './deviceEffects';
@@ -28,8 +28,8 @@ import { switchStore } from './switchStore';
 export async function createPreviewAdapters(): Promise<PlatformAdapters> {
   const [ports, documentFiles, cacheFiles, downloadTasks] = await Promise.all([
     fetchPorts(),
-    openPersistentMap<Blob>('documents'),
-    openPersistentMap<Blob>('cache'),
+    openPersistentMap<StoredFile>('documents'),
+    openPersistentMap<StoredFile>('cache'),
     openPersistentMap<DownloadTask>('download-tasks'),
   ]);
   const storeUrl = `http://${location.hostname}:${ports.store}`;
