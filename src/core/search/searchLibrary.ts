@@ -6,6 +6,9 @@ import type { Playlist } from '@/core/playlists/playlist';
 
 import { createSearchFunction } from './createSearchFunction';
 
+/** Any query that is not blank builds the indexes. */
+const WARM_UP_QUERY = '_';
+
 function getShowTitle(track: Track): string | undefined {
   return track.source === 'store' ? track.themeSong?.title : undefined;
 }
@@ -36,7 +39,7 @@ export const searchArtists = createSearchFunction((artist: LibraryArtist) => ({
   details: [artist.phoneticName],
 }));
 
-export const searchPlaylists = createSearchFunction(({ name }: Playlist) => ({ name }));
+const searchPlaylists = createSearchFunction(({ name }: Playlist) => ({ name }));
 
 export function searchLibrary(
   sources: TrackSources,
@@ -49,4 +52,9 @@ export function searchLibrary(
     artists: searchArtists(getAllArtists(sources), query),
     playlists: searchPlaylists(playlists, query),
   };
+}
+
+/** Takes the cost of indexing off the first keystroke. */
+export function buildSearchIndexes(sources: TrackSources): void {
+  searchLibrary(sources, [], WARM_UP_QUERY);
 }

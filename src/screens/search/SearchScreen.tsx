@@ -6,6 +6,7 @@ import { LargeTopAppBar } from '@/components/ui/LargeTopAppBar';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { parseQuery } from '@/core/search/parseQuery';
+import { buildSearchIndexes } from '@/core/search/searchLibrary';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -18,7 +19,7 @@ const MAX_QUERY_LENGTH = 200;
 const FILTER_OPTIONS = [{ value: 'all', label: 'All' }, ...SEARCH_CATEGORIES] as const;
 
 export function SearchScreen() {
-  const { searchStore } = useServices();
+  const { libraryStore, searchStore } = useServices();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<SearchFilter>('all');
   // The field shows each keystroke before the results for it are computed.
@@ -39,6 +40,7 @@ export function SearchScreen() {
           placeholder="Songs, albums, artists, shows"
           maxLength={MAX_QUERY_LENGTH}
           value={text}
+          onFocus={() => buildSearchIndexes(libraryStore.getState().sources)}
           onChangeText={changeText}
           onSubmitEditing={() => searchStore.getState().addRecentQuery(text)}
           style={[layoutStyles.contentColumn, styles.field]}
