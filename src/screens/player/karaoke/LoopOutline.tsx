@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 const MARKER_SIZE = 22;
-const MARKER_INSET = -4;
+const MARKER_OVERHANG = 4;
 
 function LoopMarker({ letter, position }: { letter: string; position: ViewStyle }) {
   const styles = useStyles();
@@ -44,11 +44,13 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     borderColor: colors.playerOutline,
   },
   top: {
+    marginTop: MARKER_OVERHANG,
     borderTopWidth: sizes.border,
     borderTopLeftRadius: radii.extraLarge,
     borderTopRightRadius: radii.extraLarge,
   },
   bottom: {
+    marginBottom: MARKER_OVERHANG,
     borderBottomWidth: sizes.border,
     borderBottomLeftRadius: radii.extraLarge,
     borderBottomRightRadius: radii.extraLarge,
@@ -60,6 +62,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.accentSolid,
   },
-  startMarker: { top: MARKER_INSET, left: MARKER_INSET },
-  endMarker: { bottom: MARKER_INSET, right: MARKER_INSET },
+  startMarker: { top: 0, left: -MARKER_OVERHANG },
+  endMarker: { bottom: 0, right: -MARKER_OVERHANG },
 }));
