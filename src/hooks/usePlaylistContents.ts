@@ -10,7 +10,7 @@ import { useServices } from './useServices';
 
 const UNKNOWN_TRACK = { durationMs: 0 };
 
-export interface PlaylistContents {
+interface PlaylistContents {
   /** Omits the entries whose track the library does not know. */
   tracks: Track[];
   /** "14 songs · 58 min", counting every entry. */

@@ -15,6 +15,8 @@ type PlaylistsById = ReadonlyMap<string, Playlist>;
 export interface PlaylistState {
   /** Loading replaces `playlists`, so no playlist may be created before this is true. */
   isLoaded: boolean;
+  /** The storage refused to read the playlists or the play history. */
+  hasLoadFailed: boolean;
   playlists: PlaylistsById;
   createPlaylist(name: string, trackIds?: readonly string[]): Playlist;
   renamePlaylist(playlistId: string, name: string): void;
@@ -36,6 +38,7 @@ export function createPlaylistStore() {
 
     return {
       isLoaded: false,
+      hasLoadFailed: false,
       playlists: new Map(),
 
       createPlaylist(name, trackIds = []) {

@@ -3,11 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flame from 'lucide-react-native/icons/flame';
 import History from 'lucide-react-native/icons/history';
 
-import {
-  MAX_PLAYED_TRACK_COUNT,
-  RECENTLY_ADDED_DAY_COUNT,
-  type AutoPlaylistKind,
-} from '@/core/playlists/autoPlaylists';
+import { RECENTLY_ADDED_DAY_COUNT, type AutoPlaylistKind } from '@/core/playlists/autoPlaylists';
 import type { ColorToken } from '@/theme/colors';
 
 interface AutoPlaylistAppearance {
@@ -28,14 +24,14 @@ export const AUTO_PLAYLIST_APPEARANCES: Record<AutoPlaylistKind, AutoPlaylistApp
   },
   mostPlayed: {
     title: 'Most Played',
-    description: `Your top ${MAX_PLAYED_TRACK_COUNT} songs`,
+    description: 'Your top songs',
     emptyMessage: 'The songs you play most often appear here.',
     icon: Flame,
     color: 'mostPlayedContainer',
   },
   recentlyPlayed: {
     title: 'Recently Played',
-    description: `Your last ${MAX_PLAYED_TRACK_COUNT} songs`,
+    description: 'Your listening history',
     emptyMessage: 'Songs appear here once you have listened to them.',
     icon: History,
     color: 'recentlyPlayedContainer',

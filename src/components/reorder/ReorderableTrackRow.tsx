@@ -25,6 +25,9 @@ const REMOVE_BUTTON_PROPS = {
   trailing: { icon: X, color: 'contentSecondary', size: BUTTON_SIZE, iconSize: sizes.iconSmall },
 } as const;
 
+/** A row renders again whenever its index changes, which its summary does not depend on. */
+const MemoizedTrackSummary = memo(TrackSummary);
+
 export interface RowControls extends Pick<RowPosition, 'onMove'> {
   removeButtonPosition: keyof typeof REMOVE_BUTTON_PROPS;
   onRemove: (entry: PlaylistEntry, index: number) => void;
@@ -85,7 +88,7 @@ export const ReorderableTrackRow = memo(function ReorderableTrackRow({
         </View>
       }
     >
-      <TrackSummary track={track} />
+      <MemoizedTrackSummary track={track} />
     </PressableRow>
   );
 });

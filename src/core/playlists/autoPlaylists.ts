@@ -8,7 +8,7 @@ import { takeFirstSorted } from './takeFirstSorted';
 
 export const AUTO_PLAYLIST_KINDS = ['recentlyAdded', 'mostPlayed', 'recentlyPlayed'] as const;
 export const RECENTLY_ADDED_DAY_COUNT = 30;
-export const MAX_PLAYED_TRACK_COUNT = 50;
+const MAX_PLAYED_TRACK_COUNT = 50;
 
 export type AutoPlaylistKind = (typeof AUTO_PLAYLIST_KINDS)[number];
 

@@ -3,7 +3,7 @@ import type { StoreTrack, Track } from '@/core/library/track';
 import { getTrackIds } from './entryEdits';
 import type { PlaylistEntry } from './playlist';
 
-export interface MissingTracks {
+interface MissingTracks {
   /** The sources of the entries that cannot play. */
   sources: Set<Track['source']>;
   /** The purchases that have no file on this phone, each listed once. */

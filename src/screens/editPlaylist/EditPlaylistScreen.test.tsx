@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 
 import { DEVICE_TRACK_IDS } from '@test/playback';
-import { getPlaylists } from '@test/playlists';
-import { actAndFlush, pressButton } from '@test/renderApp';
+import { createPlaylist, getPlaylists } from '@test/playlists';
+import { actAndFlush, pressButton, pressElement } from '@test/renderApp';
 import { enterPlaylistName, renderPlaylist, toggleTrack } from '@test/renderPlaylist';
 
 async function renderEditor(trackIds = DEVICE_TRACK_IDS) {
@@ -198,5 +198,23 @@ describe('Delete playlist', () => {
 
     expect(getPlaylists(app)).toEqual({});
     expect(screen.getByRole('heading', { name: 'Your playlists' })).toBeOnTheScreen();
+  });
+});
+
+describe("a playlist in a tablet's sidebar", () => {
+  const phoneWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 820, height: 1180 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  test('opens once the draft is discarded', async () => {
+    const app = await renderEditor();
+    await actAndFlush(() => createPlaylist(app, [], 'Sunday'));
+    await enterPlaylistName('Night drive');
+
+    await pressElement(screen.getByRole('link', { name: 'Sunday' }));
+    await pressButton('Discard');
+
+    expect(screen.getByRole('heading', { name: 'Sunday' })).toBeOnTheScreen();
   });
 });

@@ -9,6 +9,7 @@ import { TrackListItem } from '@/components/tracks/TrackListItem';
 import { TrackMenu } from '@/components/tracks/TrackMenu';
 import { useListPlayback } from '@/components/tracks/useListPlayback';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorView } from '@/components/ui/ErrorView';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StatusView } from '@/components/ui/StatusView';
 import { formatTrackSummary } from '@/core/format/formatTrackSummary';
@@ -20,11 +21,20 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useTheme } from '@/theme/useTheme';
 
 function NoTracks({ kind }: { kind: AutoPlaylistKind }) {
-  const { libraryStore, playHistoryStore } = useServices();
+  const { libraryStore, playHistoryStore, playlistService, playlistStore } = useServices();
   const isLibraryLoaded = useStore(libraryStore, (state) => state.isLoaded);
   const isHistoryLoaded = useStore(playHistoryStore, (state) => state.isLoaded);
+  const hasLoadFailed = useStore(playlistStore, (state) => state.hasLoadFailed);
   const { icon, emptyMessage } = AUTO_PLAYLIST_APPEARANCES[kind];
 
+  if (hasLoadFailed) {
+    return (
+      <ErrorView
+        onRetry={playlistService.loadSavedState}
+        message="Your listening history couldn't be read."
+      />
+    );
+  }
   if (!isLibraryLoaded || !isHistoryLoaded) return <SkeletonList />;
   return <StatusView icon={icon} title="No tracks yet" message={emptyMessage} />;
 }

@@ -56,6 +56,17 @@ test('an empty playlist offers to add tracks', async () => {
   expect(screen.getByRole('button', { name: /^Song 2/ })).toBeOnTheScreen();
 });
 
+test('the picker keeps its selection when the duplicate question is cancelled', async () => {
+  await renderPlaylist(['device:1']);
+  await pressButton('Add tracks');
+  await toggleTrack('Song 1');
+  await pressButton('Add 1 track');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('checkbox', { name: /^Song 1.*Already added/ })).toBeChecked();
+});
+
 test('the menu deletes the playlist after a confirmation', async () => {
   const app = await renderPlaylist(['device:1']);
   await pressButton('Playlist options');

@@ -5,7 +5,10 @@ import { useStore } from 'zustand';
 import { NewPlaylistRow } from '@/components/playlists/NewPlaylistRow';
 import { PlaylistListItem } from '@/components/playlists/PlaylistListItem';
 import { AppText } from '@/components/ui/AppText';
+import { ErrorView } from '@/components/ui/ErrorView';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useListContentStyle } from '@/components/ui/useListContentStyle';
 import { AUTO_PLAYLIST_KINDS } from '@/core/playlists/autoPlaylists';
 import { useServices } from '@/hooks/useServices';
@@ -15,8 +18,22 @@ import { spacing } from '@/theme/dimensions';
 import { AutoPlaylistCard } from './AutoPlaylistCard';
 
 export function PlaylistList({ onCreatePress }: { onCreatePress: () => void }) {
-  const playlists = useStore(useServices().playlistStore, selectSortedPlaylists);
+  const { playlistService, playlistStore } = useServices();
+  const { isLoaded, hasLoadFailed } = useStore(playlistStore);
+  const playlists = useStore(playlistStore, selectSortedPlaylists);
   const contentStyle = useListContentStyle();
+
+  if (!isLoaded && !hasLoadFailed) return <SkeletonList variant="product" />;
+  if (!isLoaded) {
+    return (
+      <ScreenScrollView>
+        <ErrorView
+          onRetry={playlistService.loadSavedState}
+          message="Your saved playlists couldn't be read."
+        />
+      </ScreenScrollView>
+    );
+  }
 
   const header = (
     <>

@@ -28,7 +28,26 @@ function enterQuery(query) {
   return actAndFlush(() => fireEvent.changeText(screen.getByRole('searchbox'), query));
 }
 
+test('offers to retry when the playlists could not be read', async () => {
+  await renderPlaylists({
+    arrange: (app) => app.playlistStore.setState({ isLoaded: false, hasLoadFailed: true }),
+  });
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('heading', { name: 'Your playlists' })).toBeOnTheScreen();
+});
+
 describe('creating a playlist', () => {
+  test('is disabled until the saved playlists are loaded', async () => {
+    await renderPlaylists({ arrange: (app) => app.playlistStore.setState({ isLoaded: false }) });
+    await pressButton('Create playlist');
+
+    await enterPlaylistName('Drive');
+
+    expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
+  });
+
   test('adds the picked tracks in the order of their selection', async () => {
     const app = await renderPlaylists();
     await createDrive();

@@ -1,21 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { AddTracksSheet } from '@/components/playlists/AddTracksSheet';
 import { CreatePlaylistSheet } from '@/components/playlists/CreatePlaylistSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TopAppBar } from '@/components/ui/TopAppBar';
 import type { Playlist } from '@/core/playlists/playlist';
-import { useServices } from '@/hooks/useServices';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { PlaylistList } from './PlaylistList';
 
 export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
-  const isLoaded = useStore(useServices().playlistStore, (state) => state.isLoaded);
   const [isCreating, setIsCreating] = useState(false);
   const [newPlaylist, setNewPlaylist] = useState<Playlist>();
   const startCreating = () => setIsCreating(true);
@@ -31,11 +27,7 @@ export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
         title="Playlists"
         actions={<IconButton icon={Plus} label="Create playlist" onPress={startCreating} />}
       />
-      {isLoaded ? (
-        <PlaylistList onCreatePress={startCreating} />
-      ) : (
-        <SkeletonList variant="product" />
-      )}
+      <PlaylistList onCreatePress={startCreating} />
       {isCreating && (
         <CreatePlaylistSheet onClose={() => setIsCreating(false)} onCreated={openNewPlaylist} />
       )}

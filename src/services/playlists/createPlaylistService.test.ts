@@ -171,6 +171,35 @@ test('the launch waits for neither the playlists nor the history', async () => {
   expect(playHistoryStore.getState().isLoaded).toBe(false);
 });
 
+describe('after a failed read', () => {
+  async function relaunchWithFailedRead(app) {
+    const storage = app.phone.keyValueStorage;
+    const readPlaylists = jest.fn(storage.multiGet).mockRejectedValueOnce(new Error('I/O error'));
+    const multiGet = (keys) =>
+      keys[0].startsWith('playlists/') ? readPlaylists(keys) : storage.multiGet(keys);
+    return app.relaunch({ keyValueStorage: { ...storage, multiGet } });
+  }
+
+  test('reports the failure', async () => {
+    const firstLaunch = await launchTestApp();
+    createPlaylist(firstLaunch, ['A']);
+
+    const { playlistStore } = await relaunchWithFailedRead(firstLaunch);
+
+    expect(playlistStore.getState()).toMatchObject({ isLoaded: false, hasLoadFailed: true });
+  });
+
+  test('a retry loads the playlists', async () => {
+    const firstLaunch = await launchTestApp();
+    createPlaylist(firstLaunch, ['A']);
+    const app = await relaunchWithFailedRead(firstLaunch);
+
+    await app.playlistService.loadSavedState();
+
+    expect(getPlaylists(app)).toEqual({ Drive: ['A'] });
+  });
+});
+
 test('signing out keeps playlists and play counts', async () => {
   const app = await launchWithDownload();
   createPlaylist(app, ['product-1-1']);

@@ -7,14 +7,32 @@ export function createPlaylistService(context: ServiceContext) {
   const { persistence, playHistoryStore, playlistStore, snackbarStore } = context;
   const { editEntries } = playlistStore.getState();
 
+  async function loadPlaylists(): Promise<void> {
+    if (playlistStore.getState().isLoaded) return;
+    await persistence.persistRecords(playlistStore, persistedPlaylists);
+  }
+
+  async function loadPlayHistory(): Promise<void> {
+    if (playHistoryStore.getState().isLoaded) return;
+    await persistence.persistRecords(playHistoryStore, persistedPlayHistory);
+    playHistoryStore.getState().finishLoading();
+  }
+
+  /** Call it again only after `hasLoadFailed`. Nothing is saved over state that is not loaded. */
+  async function loadSavedState(): Promise<void> {
+    playlistStore.setState({ hasLoadFailed: false });
+    try {
+      await loadPlaylists();
+      await loadPlayHistory();
+    } catch {
+      playlistStore.setState({ hasLoadFailed: true });
+    }
+  }
+
   return {
     /** The playlists and the history can be large, so the first screen waits for neither. */
-    start(): void {
-      void persistence.persistRecords(playlistStore, persistedPlaylists);
-      void persistence
-        .persistRecords(playHistoryStore, persistedPlayHistory)
-        .then(playHistoryStore.getState().finishLoading);
-    },
+    start: (): void => void loadSavedState(),
+    loadSavedState,
 
     /** Appends the tracks and offers to undo it. */
     addTracks(playlistId: string, trackIds: readonly string[]): void {
