@@ -11,6 +11,7 @@ import { ADMIN_API_KEY, createEndpoints, type Endpoints } from '../../dev/script
 import { AppDriver } from './AppDriver';
 import { ConsoleMonitor } from './ConsoleMonitor';
 import { DeviceInspector } from './DeviceInspector';
+import { findInaccessibleControls } from './findInaccessibleControls';
 import { TouchDriver } from './TouchDriver';
 import { writeStableScreenshot } from './writeStableScreenshot';
 
@@ -25,7 +26,7 @@ interface Fixtures {
   adminClient: AdminClient;
   /** Creates a member that no other test uses, by default with the demo member's purchases. */
   createMember(overrides?: Partial<TestMember>): Promise<TestMember>;
-  /** Writes screenshots/<project>/<name>.png. */
+  /** Writes screenshots/<project>/<name>.png, and checks the label and size of each control. */
   captureScreen(name: string): Promise<void>;
 }
 
@@ -60,12 +61,11 @@ export const test = baseTest.extend<Fixtures>({
     }),
 
   captureScreen: ({ page }, use, { project }) =>
-    use((name) =>
-      writeStableScreenshot(
-        page,
-        path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`),
-      ),
-    ),
+    use(async (name) => {
+      const outputPath = path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`);
+      await writeStableScreenshot(page, outputPath);
+      expect.soft(await page.evaluate(findInaccessibleControls), `controls of ${name}`).toEqual([]);
+    }),
 });
 
 function buildUniqueMember(): TestMember {
