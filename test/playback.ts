@@ -4,7 +4,7 @@ import { selectCurrentTrackId } from '@/stores/queueStore';
 
 import { buildAlbum, downloadProduct, launchMemberApp, listContainerPaths } from './downloads';
 import { buildAudioItem, buildProduct } from './factories';
-import { nodeChunkDecryptor } from './fakes/nodeChunkDecryptor';
+import { paddingChunkDecryptor } from './fakes/nodeChunkDecryptor';
 import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestAppOptions } from './launchTestApp';
 
@@ -76,7 +76,7 @@ export function deferDecryptions({ platform }: TestApp) {
   const resumeFunctions: (() => void)[] = [];
   platform.chunkDecryptor.importKey = async (fileKey, additionalData) => {
     await new Promise<void>((resolve) => resumeFunctions.push(resolve));
-    return nodeChunkDecryptor.importKey(fileKey, additionalData);
+    return paddingChunkDecryptor.importKey(fileKey, additionalData);
   };
   return resumeFunctions;
 }

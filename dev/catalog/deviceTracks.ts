@@ -38,7 +38,7 @@ function formatLyrics(composition: Composition, lyricsFormat: 'lrc' | 'plain'): 
     .join('\n');
 }
 
-function formatLrcTag(timeMs: number): string {
+export function formatLrcTag(timeMs: number): string {
   const minutes = String(Math.floor(timeMs / 60_000)).padStart(2, '0');
   const seconds = ((timeMs % 60_000) / 1000).toFixed(2).padStart(5, '0');
   return `[${minutes}:${seconds}]`;

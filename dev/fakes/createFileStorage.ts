@@ -95,9 +95,12 @@ export function createFileStorage(
       await Promise.all([path, ...listFilesBelow(path)].map(deleteFile));
     },
     getUri(path) {
-      const blob = findBlob(path);
-      if (blob && !objectUrls.has(path)) {
-        objectUrls.set(path, URL.createObjectURL(blob));
+      const file = files.get(path);
+      if (typeof file === 'string') {
+        return `data:,${encodeURIComponent(file)}`;
+      }
+      if (file && !objectUrls.has(path)) {
+        objectUrls.set(path, URL.createObjectURL(file));
       }
       return objectUrls.get(path) ?? MISSING_FILE_URI;
     },

@@ -1,6 +1,6 @@
 import { ContainerFormatError } from '@/core/container/containerFormat';
 import { createFakeDisk, createFakeFileStorage } from '@test/fakes/createFakeFileStorage';
-import { nodeChunkDecryptor } from '@test/fakes/nodeChunkDecryptor';
+import { paddingChunkDecryptor } from '@test/fakes/nodeChunkDecryptor';
 
 import testVector from '../../server/test/container-test-vector.json';
 import { decryptContainer, InsufficientStorageError } from './decryptContainer';
@@ -24,7 +24,7 @@ function createFixture(container = CONTAINER) {
     cacheStorage: createFakeFileStorage(disk, 'cache'),
     chunkDecryptor: {
       async importKey(fileKey, additionalData) {
-        const decryptRecord = await nodeChunkDecryptor.importKey(fileKey, additionalData);
+        const decryptRecord = await paddingChunkDecryptor.importKey(fileKey, additionalData);
         return (nonce, record) => decryptRecord(nonce, record).finally(onRecord);
       },
     },

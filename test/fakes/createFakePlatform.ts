@@ -9,7 +9,7 @@ import { createFakeMediaPlayer } from './createFakeMediaPlayer';
 import { createFakeMediaSession } from './createFakeMediaSession';
 import type { FakePhone } from './createFakePhone';
 import { createFakeHttpAdapter, SERVER_URL, type FakeServer } from './createFakeServer';
-import { nodeChunkDecryptor } from './nodeChunkDecryptor';
+import { paddingChunkDecryptor } from './nodeChunkDecryptor';
 
 /** The adapters of one launch of the app on `phone`. */
 export function createFakePlatform(server: FakeServer, phone: FakePhone) {
@@ -27,7 +27,7 @@ export function createFakePlatform(server: FakeServer, phone: FakePhone) {
     networkMonitor: createFakeNetworkMonitor(phone),
     foregroundMonitor: createFakeForegroundMonitor(),
     authBrowser: createFakeAuthBrowser(),
-    chunkDecryptor: { ...nodeChunkDecryptor },
+    chunkDecryptor: { ...paddingChunkDecryptor },
     getRandomBytes: async (byteCount: number) => new Uint8Array(randomBytes(byteCount)),
     audioPlayer: createFakeMediaPlayer(),
     videoPlayer: createFakeMediaPlayer(),

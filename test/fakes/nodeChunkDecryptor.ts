@@ -3,7 +3,7 @@ import { createDecipheriv } from 'node:crypto';
 import { TAG_LENGTH } from '@/core/container/containerFormat';
 import type { ChunkDecryptor } from '@/platform/chunkDecryptor';
 
-/** Real AES-GCM. Each result has the surplus bytes that Android adds below API 29. */
+/** Real AES-GCM. */
 export const nodeChunkDecryptor: ChunkDecryptor = {
   async importKey(fileKey, additionalData) {
     return async (nonce, record) => {
@@ -11,7 +11,17 @@ export const nodeChunkDecryptor: ChunkDecryptor = {
         .setAAD(additionalData)
         .setAuthTag(record.subarray(-TAG_LENGTH));
       const chunk = decipher.update(record.subarray(0, -TAG_LENGTH));
-      return Buffer.concat([chunk, decipher.final(), Buffer.alloc(TAG_LENGTH)]);
+      decipher.final();
+      return chunk;
     };
+  },
+};
+
+/** Each result has the surplus bytes that Android adds below API 29. */
+export const paddingChunkDecryptor: ChunkDecryptor = {
+  async importKey(fileKey, additionalData) {
+    const decryptRecord = await nodeChunkDecryptor.importKey(fileKey, additionalData);
+    return async (nonce, record) =>
+      Buffer.concat([await decryptRecord(nonce, record), Buffer.alloc(TAG_LENGTH)]);
   },
 };
