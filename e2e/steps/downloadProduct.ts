@@ -1,15 +1,17 @@
 import { expect, type Page } from '@playwright/test';
 
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+import { getButton, tapButton } from './controls';
+
+export const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 /** Downloads a product from the open Purchases or Carry-over screen, and waits until it is saved. */
 export async function downloadProduct(page: Page, title: string) {
-  await page.getByRole('button', { name: `Download ${title}`, exact: true }).tap();
+  await tapButton(page, `Download ${title}`);
   await expectDownloaded(page, title);
 }
 
 export async function expectDownloaded(page: Page, title: string) {
-  await expect(page.getByRole('button', { name: `${title} downloaded`, exact: true })).toBeVisible({
+  await expect(getButton(page, `${title} downloaded`)).toBeVisible({
     timeout: DOWNLOAD_TIMEOUT_MS,
   });
 }

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { tapButton } from './controls';
+
 export function openHomeTile(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) }).tap();
+  return tapButton(page, new RegExp(`^${title}`));
 }

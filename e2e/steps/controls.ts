@@ -1,0 +1,14 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A string must equal the whole accessible name. */
+export function getButton(scope: Page | Locator, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function tapButton(scope: Page | Locator, name: string | RegExp) {
+  return getButton(scope, name).tap();
+}
+
+export function tapTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).tap();
+}
