@@ -1,4 +1,5 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { readAsStringAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { createFileStorage } from './createFileStorage';
@@ -9,6 +10,12 @@ jest.mock('./deviceMediaModule', () => ({ deviceMediaModule: { excludeFromBackup
 // jest-expo backs expo-file-system with the library's own in-memory file system.
 const rootDirectory = new Directory(Paths.document, 'root');
 const storage = createFileStorage(rootDirectory);
+
+// Its legacy functions are empty mocks, so these connect them to the same files.
+readAsStringAsync.mockImplementation(async (uri) => new File(uri).text());
+readDirectoryAsync.mockImplementation(async (uri) =>
+  new Directory(uri).list().map(({ name }) => name),
+);
 
 beforeEach(() => rootDirectory.create());
 afterEach(() => rootDirectory.delete());
@@ -34,6 +41,16 @@ test.each([
   ['listDirectory', []],
 ])('%s resolves with %p for a missing path', async (methodName, expected) => {
   expect(await storage[methodName]('missing')).toEqual(expected);
+});
+
+test.each([
+  ['readText', 'downloads/product.json', readAsStringAsync],
+  ['listDirectory', 'downloads', readDirectoryAsync],
+])('%s rejects when %s exists and cannot be read', async (methodName, path, nativeFunction) => {
+  await storage.writeFile('downloads/product.json', '{}');
+  nativeFunction.mockRejectedValueOnce(new Error('I/O error'));
+
+  await expect(storage[methodName](path)).rejects.toThrow('I/O error');
 });
 
 test('lists the names of files and subdirectories', async () => {

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readAsStringAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { FileStorage } from '@/platform/fileStorage';
@@ -9,7 +10,13 @@ function ensureDirectory(directory: Directory): void {
   directory.create({ intermediates: true, idempotent: true });
 }
 
+/**
+ * Every `File` and `Directory` object parses its URL in JavaScript, which takes seconds for a large
+ * library. The calls that scan the downloads at launch therefore use the URI-based functions.
+ */
 export function createFileStorage(rootDirectory: Directory): FileStorage {
+  const rootUri = rootDirectory.uri.replace(/\/$/, '');
+  const getUri = (path: string) => [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
   const getFile = (path: string) => new File(rootDirectory, path);
   const getDirectory = (path: string) => new Directory(rootDirectory, path);
 
@@ -20,20 +27,22 @@ export function createFileStorage(rootDirectory: Directory): FileStorage {
   }
 
   return {
-    async listDirectory(directoryPath) {
-      const directory = getDirectory(directoryPath);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
-    },
+    listDirectory: (directoryPath) =>
+      readDirectoryAsync(getUri(directoryPath)).catch((error: unknown) => {
+        if (getDirectory(directoryPath).exists) throw error;
+        return [];
+      }),
 
     async getFileSize(path) {
       const file = getFile(path);
       return file.exists ? file.size : undefined;
     },
 
-    async readText(path) {
-      const file = getFile(path);
-      return file.exists ? file.text() : undefined;
-    },
+    readText: (path) =>
+      readAsStringAsync(getUri(path)).catch((error: unknown) => {
+        if (getFile(path).exists) throw error;
+        return undefined;
+      }),
 
     writeFile: async (path, contents) => createEmptyFile(path).write(contents),
 
@@ -64,7 +73,7 @@ export function createFileStorage(rootDirectory: Directory): FileStorage {
       [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
     },
 
-    getUri: (path) => Paths.join(rootDirectory, path),
+    getUri,
     getAvailableBytes: async () => Paths.availableDiskSpace,
 
     async excludeFromBackup(directoryPath) {
