@@ -18,23 +18,24 @@ import { createNewsService } from '@/services/news/createNewsService';
 import { createPlaylistService } from '@/services/playlists/createPlaylistService';
 import { createPurchasesService } from '@/services/purchases/createPurchasesService';
 import type { ServiceContext } from '@/services/serviceContext';
+import { reportReadError, reportWriteError } from '@/services/storageErrors';
 import { monitorEnvironment } from '@/services/sync/monitorEnvironment';
 import { persistedLastMember } from '@/stores/authStore';
 import { createAppStores } from '@/stores/createAppStores';
 import { persistedMenu } from '@/stores/menuStore';
+import { observeStore } from '@/stores/observeStore';
 import { createPersistence } from '@/stores/persistence/createPersistence';
 import { persistedSettings } from '@/stores/settingsStore';
-
-const SAVE_ERROR_TEXT = "Couldn't save your changes. Free up some storage";
 
 export type AppServices = ReturnType<typeof createAppServices>;
 
 /** Connects the stores and services and starts them. An entry point calls it once, outside React. */
 export function createAppServices(platform: PlatformAdapters) {
   const stores = createAppStores();
-  const persistence = createPersistence(platform.keyValueStorage, () =>
-    stores.snackbarStore.getState().showSnackbar({ kind: 'error', text: SAVE_ERROR_TEXT }),
-  );
+  const persistence = createPersistence(platform.keyValueStorage, {
+    onReadError: () => reportReadError(stores),
+    onWriteError: () => reportWriteError(stores),
+  });
   const httpClient = createHttpClient(platform.serverUrl, platform.httpAdapter);
   const authApi = createAuthApi(httpClient);
   const sessionService = createSessionService({ platform, ...stores }, authApi);
@@ -69,6 +70,12 @@ export function createAppServices(platform: PlatformAdapters) {
       persistence.persistFields(stores.settingsStore, persistedSettings),
       persistence.persistFields(stores.menuStore, persistedMenu),
     ]);
+    // The user leaves the app to free storage, and the process may end while in the background.
+    observeStore(
+      stores.environmentStore,
+      (state) => state.isForeground,
+      persistence.retryFailedSaves,
+    );
     await Promise.all(Object.values(startableServices).map((service) => service.start()));
   }
 

@@ -7,9 +7,7 @@ import { selectTransfers } from '@/stores/transferStore';
 import { buildAccount, buildProduct } from './factories';
 import type { BodyMode } from './fakes/createFakeFileDownloader';
 import { flushPromises } from './flushPromises';
-import { launchTestApp, type TestAppOptions } from './launchTestApp';
-
-type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+import { launchTestApp, type TestApp, type TestAppOptions } from './launchTestApp';
 
 export const TOTAL_BACKOFF_MS = RETRY_DELAYS_MS.reduce((sum, delayMs) => sum + delayMs);
 

@@ -13,6 +13,8 @@ export interface TestAppOptions extends PhoneOptions, Partial<FixtureData> {
   isSignedIn?: boolean;
 }
 
+export type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+
 async function launchApp(server: FakeServer, phone: FakePhone, adapterOverrides = {}) {
   const platform = { ...createFakePlatform(server, phone), ...adapterOverrides };
   const services = createAppServices(platform);

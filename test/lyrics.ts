@@ -2,9 +2,7 @@ import { selectActiveLineIndex } from '@/stores/lyricsStore';
 
 import { buildAudioItem } from './factories';
 import { flushPromises } from './flushPromises';
-import { launchTestApp } from './launchTestApp';
-
-type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+import { launchTestApp, type TestApp } from './launchTestApp';
 
 /** Four lines of 4 s each. The last one ends with the track. */
 export const SYNCED_LRC =

@@ -6,9 +6,7 @@ import { buildAlbum, downloadProduct, launchMemberApp, listContainerPaths } from
 import { buildAudioItem, buildProduct } from './factories';
 import { paddingChunkDecryptor } from './fakes/nodeChunkDecryptor';
 import { flushPromises } from './flushPromises';
-import { launchTestApp, type TestAppOptions } from './launchTestApp';
-
-type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+import { launchTestApp, type TestApp, type TestAppOptions } from './launchTestApp';
 
 export const DEVICE_SONGS = ['1', '2', '3'].map((id) =>
   buildAudioItem({ id, title: `Song ${id}` }),
@@ -28,6 +26,11 @@ export async function playTracks(
 ) {
   const source = { kind: 'library', title: 'Songs' } as const;
   app.playbackController.playTracks({ trackIds, source, ...options });
+  await flushPromises();
+}
+
+export async function pressPlay({ playbackController }: TestApp) {
+  playbackController.play();
   await flushPromises();
 }
 

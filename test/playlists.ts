@@ -1,9 +1,7 @@
 import { getTrackIds } from '@/core/playlists/entryEdits';
 import { selectSortedPlaylists } from '@/stores/playlistStore';
 
-import type { launchTestApp } from './launchTestApp';
-
-type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
+import type { TestApp } from './launchTestApp';
 
 export function createPlaylist({ playlistStore }: TestApp, trackIds: string[], name = 'Drive') {
   return playlistStore.getState().createPlaylist(name, trackIds);

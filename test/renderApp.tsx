@@ -4,7 +4,7 @@ import { App } from '@/App';
 import { findTab } from '@/navigation/tabs';
 
 import { flushPromises } from './flushPromises';
-import { launchTestApp, type TestAppOptions } from './launchTestApp';
+import { launchTestApp, type TestApp, type TestAppOptions } from './launchTestApp';
 
 const FRAME_DURATION_MS = 16;
 
@@ -13,7 +13,7 @@ interface RenderOptions extends TestAppOptions {
   route?: string;
   params?: object;
   /** Runs before the first render, to download, play or edit through the services. */
-  arrange?: (app: Awaited<ReturnType<typeof launchTestApp>>) => unknown;
+  arrange?: (app: TestApp) => unknown;
 }
 
 function buildNavigationState(name: string, params?: object) {

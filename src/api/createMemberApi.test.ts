@@ -1,5 +1,5 @@
 import { createSessionService } from '@/services/auth/createSessionService';
-import { createAuthStore } from '@/stores/authStore';
+import { createAppStores } from '@/stores/createAppStores';
 import { buildAccount } from '@test/factories';
 import { launchTestApp } from '@test/launchTestApp';
 
@@ -11,8 +11,8 @@ import { createMemberApi } from './createMemberApi';
 async function createApiWithRevokedToken() {
   const { platform, server } = await launchTestApp();
   const httpClient = createHttpClient(platform.serverUrl, platform.httpAdapter);
-  const authStore = createAuthStore();
-  const sessionService = createSessionService({ platform, authStore }, createAuthApi(httpClient));
+  const context = { platform, ...createAppStores() };
+  const sessionService = createSessionService(context, createAuthApi(httpClient));
   await sessionService.startSession({
     account: buildAccount(),
     deviceKey: '',

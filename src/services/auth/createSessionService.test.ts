@@ -1,6 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/createHttpClient';
+import { returnToApp, signIn } from '@test/appActions';
 import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
+import { deliverSlowResponses, startSlowRequest } from '@test/news';
 
 const ONE_HOUR_MS = 3_600_000;
 
@@ -105,4 +107,55 @@ test('ignores refreshed tokens that arrive after sign-out', async () => {
 
   expect(app.authStore.getState().member).toBeUndefined();
   expect(app.phone.secureStore.values.has('session')).toBe(false);
+});
+
+test('notifies no subscriber of a token refresh', async () => {
+  const { authStore, purchasesService } = await launchTestApp({ isSignedIn: true });
+  const listener = jest.fn();
+  authStore.subscribe(listener);
+  expireAccessToken();
+
+  await purchasesService.refresh();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('keeps a rotated refresh token when an older account response arrives', async () => {
+  const app = await launchTestApp({ isSignedIn: true });
+  app.server.data.account.displayName = 'Mika Tanaka';
+  await startSlowRequest(app.server, () => returnToApp(app));
+  const { body: tokens } = await app.server.handleRequest({
+    method: 'POST',
+    url: '/auth/token/refresh',
+  });
+  jest.spyOn(app.server, 'handleRequest').mockResolvedValueOnce({
+    status: 200,
+    body: { ...tokens, refreshToken: 'rotated-token', tokenExpiresAt: '2099-01-01' },
+  });
+  expireAccessToken();
+
+  await app.artistsService.searchArtists('');
+  await deliverSlowResponses();
+
+  expect(JSON.parse(app.phone.secureStore.values.get('session')).value).toMatchObject({
+    account: { displayName: 'Mika Tanaka' },
+    tokens: { refreshToken: 'rotated-token' },
+  });
+});
+
+test('ignores the refusal of a refresh that a new sign-in has superseded', async () => {
+  const app = await launchTestApp({ isSignedIn: true });
+  let sendResponse;
+  jest
+    .spyOn(app.server, 'handleRequest')
+    .mockReturnValueOnce(new Promise((resolve) => (sendResponse = resolve)));
+  expireAccessToken();
+  void app.purchasesService.refresh();
+  await flushPromises();
+  await signIn(app);
+
+  sendResponse({ status: 401 });
+  await flushPromises();
+
+  expect(app.authStore.getState().member.isSessionExpired).toBe(false);
 });

@@ -1,39 +1,60 @@
 import { base64 } from '@scure/base';
 import { HttpStatusCode } from 'axios';
+import isEqual from 'fast-deep-equal';
 
 import { ApiError, hasHttpStatus } from '@/api/apiError';
 import type { AuthApi } from '@/api/createAuthApi';
 import type { Account, Tokens } from '@/api/types';
 import { coalesceCalls } from '@/core/async/coalesceCalls';
 import type { ServiceContext } from '@/services/serviceContext';
+import { reportReadError, reportWriteError } from '@/services/storageErrors';
 
-import { createKeystore, type Session } from './createKeystore';
-
-const INSTALL_MARKER_PATH = 'installed';
+import type { Session } from './createKeystore';
+import { createSessionStorage } from './createSessionStorage';
 
 export type SessionService = ReturnType<typeof createSessionService>;
 
+function hasSameMemberState(first: Session, second: Session): boolean {
+  return (
+    isEqual(first.account, second.account) &&
+    first.deviceKey === second.deviceKey &&
+    Boolean(first.tokens) === Boolean(second.tokens)
+  );
+}
+
 /** Holds the member's tokens and device key, and mirrors them to the keystore and the auth store. */
 export function createSessionService(
-  { platform, authStore }: Pick<ServiceContext, 'platform' | 'authStore'>,
+  context: Pick<ServiceContext, 'platform' | 'authStore' | 'snackbarStore'>,
   authApi: AuthApi,
 ) {
-  const keystore = createKeystore(platform.secureStore);
+  const { authStore } = context;
+  const storage = createSessionStorage(context.platform);
   let session: Session | undefined;
+  let savedSession: Session | undefined;
   let memberController = new AbortController();
   let pendingRefresh: Promise<void> | undefined;
 
-  const saveSession = coalesceCalls(() =>
-    session ? keystore.session.write(session) : keystore.session.remove(),
-  );
+  /** A write that fails is repeated with the next account refresh. */
+  const saveSession = coalesceCalls(async () => {
+    const currentSession = session;
+    if (currentSession && isEqual(currentSession, savedSession)) return;
+    try {
+      await (currentSession ? storage.writeSession(currentSession) : storage.removeSession());
+      savedSession = currentSession;
+    } catch {
+      reportWriteError(context);
+    }
+  });
 
   function applySession(nextSession: Session | undefined): void {
-    if (nextSession?.account.memberId !== session?.account.memberId) {
+    const previousSession = session;
+    session = nextSession;
+    if (session?.account.memberId !== previousSession?.account.memberId) {
       memberController.abort();
       memberController = new AbortController();
     }
-    session = nextSession;
     if (!session) return authStore.setState({ member: undefined });
+    if (previousSession && hasSameMemberState(previousSession, session)) return;
 
     const { account, deviceKey, tokens } = session;
     authStore.setState({
@@ -64,16 +85,15 @@ export function createSessionService(
 
   return {
     async restoreSession(): Promise<void> {
-      // The iOS keychain outlives an uninstall; the marker file does not.
-      const markerSize = await platform.documentStorage.getFileSize(INSTALL_MARKER_PATH);
-      if (markerSize === undefined) await keystore.session.remove();
-      else applySession(await keystore.session.read());
+      try {
+        savedSession = await storage.readSession();
+        applySession(savedSession);
+      } catch {
+        reportReadError(context);
+      }
     },
 
-    async startSession(newSession: Session): Promise<void> {
-      await platform.documentStorage.writeFile(INSTALL_MARKER_PATH, '');
-      await replaceSession(newSession);
-    },
+    startSession: (newSession: Session) => replaceSession(newSession),
 
     async updateAccount(account: Account): Promise<void> {
       if (session) await replaceSession({ ...session, account });

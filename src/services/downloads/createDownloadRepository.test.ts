@@ -9,6 +9,7 @@ import {
   switchMember,
 } from '@test/downloads';
 import { buildProduct } from '@test/factories';
+import { getSnackbarText } from '@test/getSnackbarText';
 
 test('lists the downloads at a launch on which the server never answers', async () => {
   const app = await launchWithDownload();
@@ -92,6 +93,19 @@ test('lets the app start before the scan has finished', async () => {
   });
 
   expect(downloadStore.getState().isLoaded).toBe(false);
+});
+
+test('finishes loading, with a message, when the downloads cannot be listed', async () => {
+  const firstLaunch = await launchWithDownload();
+  const listDirectory = () => Promise.reject(new Error('I/O error'));
+
+  const app = await firstLaunch.relaunch({
+    documentStorage: { ...firstLaunch.platform.documentStorage, listDirectory },
+  });
+
+  expect(app.libraryStore.getState().isLoaded).toBe(true);
+  expect(app.transferStore.getState().isRestored).toBe(true);
+  expect(getSnackbarText(app)).toBe("Couldn't open your saved data. Restart the app");
 });
 
 describe('a finished download', () => {

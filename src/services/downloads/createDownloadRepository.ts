@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { getMemberDirectory } from '@/core/downloads/downloadPaths';
 import type { ServiceContext } from '@/services/serviceContext';
+import { reportReadError } from '@/services/storageErrors';
 import type { DownloadedProduct } from '@/stores/downloadStore';
 
 import { openProductDirectory, type ProductDirectory } from './openProductDirectory';
@@ -12,7 +13,8 @@ const SCAN_BATCH_SIZE = 25;
 export type DownloadRepository = ReturnType<typeof createDownloadRepository>;
 
 /** The only writer of the download store, which it fills with what it reads from the files. */
-export function createDownloadRepository({ platform, authStore, downloadStore }: ServiceContext) {
+export function createDownloadRepository(context: ServiceContext) {
+  const { platform, authStore, downloadStore } = context;
   const storage = platform.documentStorage;
   const mutex = new Mutex();
   const getOwnerId = () => authStore.getState().lastMemberId;
@@ -56,7 +58,10 @@ export function createDownloadRepository({ platform, authStore, downloadStore }:
     /** `signal` aborts when another member becomes the owner. */
     async loadDownloads(signal: AbortSignal): Promise<void> {
       downloadStore.setState(downloadStore.getInitialState(), true);
-      const products = await mutex.runExclusive(scanDownloads);
+      const products = await mutex.runExclusive(scanDownloads).catch(() => {
+        reportReadError(context);
+        return new Map<string, DownloadedProduct>();
+      });
       if (!signal.aborted) downloadStore.setState({ isLoaded: true, products });
     },
 

@@ -27,7 +27,8 @@ async function recoverPartialFiles(
     else await storage.deletePath(path);
   }
 
-  const taskIds = await storage.listDirectory(PARTIAL_FILES_DIRECTORY);
+  // Without the list no file is recovered, and its transfer starts again.
+  const taskIds = await storage.listDirectory(PARTIAL_FILES_DIRECTORY).catch(() => []);
   await Promise.allSettled(
     taskIds.filter((taskId) => tasks.getTaskState(taskId) === 'lost').map(recoverFile),
   );

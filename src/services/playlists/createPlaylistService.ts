@@ -14,19 +14,17 @@ export function createPlaylistService(context: ServiceContext) {
 
   async function loadPlayHistory(): Promise<void> {
     if (playHistoryStore.getState().isLoaded) return;
-    await persistence.persistRecords(playHistoryStore, persistedPlayHistory);
-    playHistoryStore.getState().finishLoading();
+    const isLoaded = await persistence.persistRecords(playHistoryStore, persistedPlayHistory);
+    if (isLoaded) playHistoryStore.getState().finishLoading();
   }
 
-  /** Call it again only after `hasLoadFailed`. Nothing is saved over state that is not loaded. */
+  /** Call it again only after `hasLoadFailed`. */
   async function loadSavedState(): Promise<void> {
     playlistStore.setState({ hasLoadFailed: false });
-    try {
-      await loadPlaylists();
-      await loadPlayHistory();
-    } catch {
-      playlistStore.setState({ hasLoadFailed: true });
-    }
+    await loadPlaylists();
+    await loadPlayHistory();
+    const isLoaded = playlistStore.getState().isLoaded && playHistoryStore.getState().isLoaded;
+    if (!isLoaded) playlistStore.setState({ hasLoadFailed: true });
   }
 
   return {

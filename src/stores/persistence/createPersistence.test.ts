@@ -21,9 +21,9 @@ const persistedCounts = {
   restoreRecords: (counts) => ({ counts }),
 };
 
-async function openStore(storage, { onSaveError = jest.fn(), signal = undefined } = {}) {
+async function openStore(storage, { onWriteError = jest.fn(), signal = undefined } = {}) {
   const store = createStore(() => ({ text: 'default', counts: new Map(), isSelected: false }));
-  const persistence = createPersistence(storage, onSaveError);
+  const persistence = createPersistence(storage, { onReadError: jest.fn(), onWriteError });
   await persistence.persistFields(store, persistedText, signal);
   await persistence.persistRecords(store, persistedCounts, signal);
   return store;
@@ -124,14 +124,25 @@ test('removes a deleted record from storage', async () => {
   expect(storage.values.size).toBe(0);
 });
 
-test('reports a save that fails', async () => {
+test('removes a deleted record although another cannot be written', async () => {
   const storage = createFakeKeyValueStorage();
-  const onSaveError = jest.fn();
+  const store = await openStore(storage);
+  await saveState(store, { counts: new Map([['a', 1]]) });
   jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('Database is full'));
 
-  await saveState(await openStore(storage, { onSaveError }), { text: 'unsaved' });
+  await saveState(store, { counts: new Map([['b', 2]]) });
 
-  expect(onSaveError).toHaveBeenCalledTimes(1);
+  expect(storage.values.size).toBe(0);
+});
+
+test('reports a save that fails', async () => {
+  const storage = createFakeKeyValueStorage();
+  const onWriteError = jest.fn();
+  jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('Database is full'));
+
+  await saveState(await openStore(storage, { onWriteError }), { text: 'unsaved' });
+
+  expect(onWriteError).toHaveBeenCalledTimes(1);
 });
 
 test('repeats a failed save with the next change', async () => {

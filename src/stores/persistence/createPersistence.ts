@@ -2,6 +2,7 @@ import { shallow } from 'zustand/shallow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '@/core/async/coalesceCalls';
+import { createEventEmitter } from '@/core/async/createEventEmitter';
 import type { StoredFormat } from '@/core/storage/versionedJson';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
@@ -23,15 +24,24 @@ export interface PersistedRecords<State, Item> extends StoredFormat<Item> {
   restoreRecords(records: Map<string, Item>): Partial<State>;
 }
 
+interface ErrorHandlers {
+  onReadError(): void;
+  onWriteError(): void;
+}
+
 export type Persistence = ReturnType<typeof createPersistence>;
 
 /**
- * Each method loads the saved state into a store, and then saves every change until `signal`
- * aborts. Saves are not debounced, because timers stop in the background. A save that fails is
- * reported, and repeated with the store's next change.
+ * Loads the saved state into a store, and then saves every change until `signal` aborts. Saves are
+ * not debounced, because timers stop in the background. A save that fails is repeated with the
+ * store's next change. After a read that fails, the store keeps its defaults and is not saved.
  */
-export function createPersistence(keyValueStorage: KeyValueStorage, onSaveError: () => void) {
+export function createPersistence(
+  keyValueStorage: KeyValueStorage,
+  { onReadError, onWriteError }: ErrorHandlers,
+) {
   const storage = createValueStorage(keyValueStorage);
+  const retryRequests = createEventEmitter<void>();
 
   function saveOnChange<State>(
     store: StoreApi<State>,
@@ -40,12 +50,16 @@ export function createPersistence(keyValueStorage: KeyValueStorage, onSaveError:
   ): void {
     // A queued save can run after `signal` aborted and the store was given to another member.
     let latestState = store.getState();
-    const requestSave = coalesceCalls(() => saveState(latestState).catch(onSaveError));
-    const unsubscribe = store.subscribe((state) => {
+    const requestSave = coalesceCalls(() => saveState(latestState).catch(onWriteError));
+    const unsubscribeFromRetries = retryRequests.subscribe(requestSave);
+    const unsubscribeFromStore = store.subscribe((state) => {
       latestState = state;
       void requestSave();
     });
-    signal?.addEventListener('abort', unsubscribe);
+    signal?.addEventListener('abort', () => {
+      unsubscribeFromRetries();
+      unsubscribeFromStore();
+    });
   }
 
   /** Resolves with whether a saved value was restored. */
@@ -55,8 +69,9 @@ export function createPersistence(keyValueStorage: KeyValueStorage, onSaveError:
     signal?: AbortSignal,
   ): Promise<boolean> {
     const { key, selectFields } = definition;
-    const storedFields = (await storage.readValues(definition, [key])).get(key);
-    if (signal?.aborted) return false;
+    const storedValues = await storage.readValues(definition, [key]).catch(onReadError);
+    if (!storedValues || signal?.aborted) return false;
+    const storedFields = storedValues.get(key);
     if (storedFields) store.setState(storedFields);
 
     let savedFields = selectFields(store.getState());
@@ -70,14 +85,18 @@ export function createPersistence(keyValueStorage: KeyValueStorage, onSaveError:
     return storedFields !== undefined;
   }
 
+  /** Resolves with whether the records were loaded. */
   async function persistRecords<State, Item>(
     store: StoreApi<State>,
     definition: PersistedRecords<State, Item>,
     signal?: AbortSignal,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const { keyPrefix, selectRecords, restoreRecords } = definition;
-    const storedItems = await storage.readValues(definition, await storage.listKeys(keyPrefix));
-    if (signal?.aborted) return;
+    const storedItems = await storage
+      .listKeys(keyPrefix)
+      .then((keys) => storage.readValues(definition, keys))
+      .catch(onReadError);
+    if (!storedItems || signal?.aborted) return false;
     const storedRecords = new Map<string, Item>();
     storedItems.forEach((item, key) => storedRecords.set(key.slice(keyPrefix.length), item));
     store.setState(restoreRecords(storedRecords));
@@ -88,15 +107,17 @@ export function createPersistence(keyValueStorage: KeyValueStorage, onSaveError:
       if (records === savedRecords) return;
       const changedRecords = [...records].filter(([id, item]) => savedRecords.get(id) !== item);
       const removedIds = [...savedRecords.keys()].filter((id) => !records.has(id));
+      // On a full disk the write fails, which must not keep a deleted record.
+      await storage.removeValues(removedIds.map((id) => keyPrefix + id));
       await storage.writeValues(
         definition,
         changedRecords.map(([id, item]) => [keyPrefix + id, item]),
       );
-      await storage.removeValues(removedIds.map((id) => keyPrefix + id));
       savedRecords = records;
     }
     saveOnChange(store, saveRecords, signal);
+    return true;
   }
 
-  return { persistFields, persistRecords };
+  return { persistFields, persistRecords, retryFailedSaves: () => retryRequests.emit() };
 }
