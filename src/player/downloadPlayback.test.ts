@@ -1,7 +1,14 @@
-import { downloadProduct, launchMemberApp, listContainerPaths } from '@test/downloads';
+import { signIn, signOut } from '@test/appActions';
+import {
+  downloadProduct,
+  launchMemberApp,
+  listContainerPaths,
+  refreshPurchases,
+} from '@test/downloads';
 import { buildAccount } from '@test/factories';
 import { getUsedBytes } from '@test/fakes/createFakeFileStorage';
 import { flushPromises } from '@test/flushPromises';
+import { getSnackbarText } from '@test/getSnackbarText';
 import {
   ALBUM_TRACK_IDS,
   corruptContainer,
@@ -11,6 +18,7 @@ import {
   launchWithDownloadedAlbum,
   listDecryptedMedia,
   playTracks,
+  pressPlay,
 } from '@test/playback';
 
 const ONE_HOUR_MS = 3_600_000;
@@ -19,21 +27,6 @@ async function launchPlayingDownloads(trackIds = ALBUM_TRACK_IDS) {
   const app = await launchWithDownloadedAlbum({ audioItems: DEVICE_SONGS });
   await playTracks(app, trackIds);
   return app;
-}
-
-async function signOut(app) {
-  await app.sessionService.signOut();
-  await flushPromises();
-}
-
-async function signIn(app) {
-  await app.signInService.signIn();
-  await flushPromises();
-}
-
-async function pressPlay(app) {
-  app.playbackController.play();
-  await flushPromises();
 }
 
 describe('sign-out', () => {
@@ -143,6 +136,19 @@ describe('a corrupt container', () => {
     );
     expect(setSource).toHaveBeenCalledTimes(1);
     expect(getAudibleMedia(app)).toBe('album-2.hiRes');
+  });
+
+  test('of an ineligible product does not suggest a new download', async () => {
+    const app = await launchWithDownloadedAlbum();
+    app.server.data.products[0].multiDeviceEligible = false;
+    await refreshPurchases(app);
+    corruptContainer(app, 'album-1');
+
+    await playTracks(app, ALBUM_TRACK_IDS);
+
+    expect(getSnackbarText(app)).toBe(
+      '“Harbour Lights 1” is damaged and can no longer be downloaded',
+    );
   });
 
   test('plays after it was downloaded again', async () => {

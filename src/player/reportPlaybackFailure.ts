@@ -10,12 +10,13 @@ interface PlaybackFailure {
   cause: unknown;
 }
 
-function describeFailure({ track, cause }: PlaybackFailure): string {
-  if (cause instanceof InsufficientStorageError)
-    return `Not enough storage to play “${track.title}”`;
-  if (cause instanceof ContainerFormatError)
-    return `“${track.title}” is damaged. Download it again`;
-  return `Can't play “${track.title}”`;
+function describeFailure({ track, cause }: PlaybackFailure, canDownloadAgain: boolean): string {
+  const title = `“${track.title}”`;
+  if (cause instanceof InsufficientStorageError) return `Not enough storage to play ${title}`;
+  if (!(cause instanceof ContainerFormatError)) return `Can't play ${title}`;
+  return canDownloadAgain
+    ? `${title} is damaged. Download it again`
+    : `${title} is damaged and can no longer be downloaded`;
 }
 
 /** Tells the user why a track does not play, and makes a damaged download downloadable again. */
@@ -24,7 +25,8 @@ export function reportPlaybackFailure(
   downloadService: DownloadService,
   failure: PlaybackFailure,
 ): void {
-  snackbarStore.getState().showSnackbar({ kind: 'error', text: describeFailure(failure) });
+  const text = describeFailure(failure, downloadService.canDownloadAgain(failure.track.id));
+  snackbarStore.getState().showSnackbar({ kind: 'error', text });
   if (failure.cause instanceof ContainerFormatError) {
     void downloadService.reportCorruptDownload(failure.track.id);
   }

@@ -5,7 +5,7 @@ import { productSchema } from '@/api/storedSchemas';
 import type { CarryOver } from '@/api/types';
 
 import type { PersistedFields } from './persistence/createPersistence';
-import { INITIAL_SYNC_STATE, type SyncState } from './syncState';
+import { INITIAL_SYNC_STATE, selectHasData, type SyncState } from './syncState';
 
 /** The tracks of these products are in the purchases store. */
 type CachedCarryOver = Omit<CarryOver, 'tracks'>;
@@ -20,6 +20,11 @@ export function createCarryOverStore() {
     deviceRegistered: false,
     products: [],
   }));
+}
+
+/** True also while the registration is unknown, so that the server decides on a download. */
+export function selectMayBeRegistered(state: CarryOverState): boolean {
+  return state.deviceRegistered || !selectHasData(state);
 }
 
 export function selectCachedCarryOver(carryOver: CachedCarryOver): CachedCarryOver {

@@ -9,6 +9,8 @@ import { INITIAL_SYNC_STATE, type SyncState } from './syncState';
 
 interface CachedPurchases extends Purchases {
   etag?: string;
+  /** The ineligible products that an earlier list on this phone showed as eligible. */
+  formerlyEligibleIds: string[];
 }
 
 export type PurchasesState = CachedPurchases & SyncState;
@@ -19,6 +21,7 @@ export function createPurchasesStore() {
     products: [],
     tracks: [],
     artists: [],
+    formerlyEligibleIds: [],
   }));
 }
 
@@ -30,6 +33,13 @@ export const persistedPurchases: PersistedFields<PurchasesState, CachedPurchases
     tracks: z.array(catalogTrackSchema),
     artists: z.array(artistSchema),
     etag: z.string().optional(),
+    formerlyEligibleIds: z.array(z.string()),
   }),
-  selectFields: ({ products, tracks, artists, etag }) => ({ products, tracks, artists, etag }),
+  selectFields: ({ products, tracks, artists, etag, formerlyEligibleIds }) => ({
+    products,
+    tracks,
+    artists,
+    etag,
+    formerlyEligibleIds,
+  }),
 };

@@ -1,6 +1,7 @@
 import { getProgressFraction, type DownloadStatus } from './downloadStatus';
 
 export const INELIGIBLE_TEXT = 'Not available for this device';
+export const NO_LONGER_ELIGIBLE_TEXT = 'This item is no longer available for download';
 
 const WAIT_TEXTS = {
   signIn: 'Sign in to continue',
@@ -11,7 +12,7 @@ const WAIT_TEXTS = {
 const FAILURE_TEXTS = {
   error: 'Download failed',
   storageFull: 'Not enough storage',
-  ineligible: 'This item is no longer available for download',
+  ineligible: NO_LONGER_ELIGIBLE_TEXT,
   notRegistered: 'Register this phone to download',
   corrupt: 'The file was damaged',
 };

@@ -5,6 +5,7 @@ export const PARTIAL_FILES_DIRECTORY = 'transfers';
 export const METADATA_FILE_NAME = 'product.json';
 export const COVER_FILE_NAME = 'cover.jpg';
 export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
+export const CONTAINER_FILE_SUFFIX = '.otd';
 export const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 export function getMemberDirectory(memberId: string): string {
@@ -12,7 +13,7 @@ export function getMemberDirectory(memberId: string): string {
 }
 
 export function getContainerFileName(trackId: string, quality: MediaFormat['quality']): string {
-  return `${trackId}.${quality}.otd`;
+  return `${trackId}.${quality}${CONTAINER_FILE_SUFFIX}`;
 }
 
 export function getLyricsFileName(trackId: string): string {

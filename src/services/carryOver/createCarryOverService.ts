@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { hasProblemCode } from '@/api/apiError';
 import { resolveDeviceId } from '@/services/auth/resolveDeviceId';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -8,15 +10,19 @@ export type RegistrationResult = 'registered' | 'limitReached' | 'failed';
 
 export function createCarryOverService(context: ServiceContext) {
   const { platform, memberApi, carryOverStore } = context;
+  // A list that was read before the registration must not overwrite it.
+  const requestMutex = new Mutex();
   const { start, refresh } = createMemberSync(context, {
     store: carryOverStore,
     persisted: persistedCarryOver,
-    fetchFields: () => memberApi.fetchCarryOver().then(selectCachedCarryOver),
+    fetchFields: () =>
+      requestMutex.runExclusive(memberApi.fetchCarryOver).then(selectCachedCarryOver),
   });
 
   async function registerDevice(): Promise<RegistrationResult> {
     try {
-      const carryOver = await memberApi.registerDevice(await resolveDeviceId(platform));
+      const deviceId = await resolveDeviceId(platform);
+      const carryOver = await requestMutex.runExclusive(() => memberApi.registerDevice(deviceId));
       carryOverStore.setState(selectCachedCarryOver(carryOver));
       return 'registered';
     } catch (error) {

@@ -248,9 +248,24 @@ describe('a corrupt download', () => {
     expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
   });
 
-  test('is kept when the product can no longer be downloaded', async () => {
+  test('stays listed when its file cannot be deleted', async () => {
     const app = await launchWithDownload();
-    app.server.data.products = [buildProduct({ multiDeviceEligible: false })];
+    jest
+      .spyOn(app.platform.documentStorage, 'deletePath')
+      .mockRejectedValue(new Error('I/O error'));
+
+    await app.downloadService.reportCorruptDownload('product-1-1');
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
+  test.each([
+    ['became ineligible', [buildProduct({ multiDeviceEligible: false })]],
+    ['was refunded', []],
+    ['needs a registration', [buildCarryOverProduct()]],
+  ])('is kept when the product %s', async (_description, products) => {
+    const app = await launchWithDownload();
+    app.server.data.products = products;
     await refreshPurchases(app);
 
     await app.downloadService.reportCorruptDownload('product-1-1');

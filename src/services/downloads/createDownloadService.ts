@@ -7,6 +7,7 @@ import { enqueueTransfer, failTransfer } from '@/core/downloads/transitions';
 import type { LyricLine } from '@/core/lyrics/lyrics';
 import type { ServiceContext } from '@/services/serviceContext';
 import { observeStore } from '@/stores/observeStore';
+import { selectCanDownloadAgain } from '@/stores/selectCanDownloadAgain';
 import { selectCatalogEntry } from '@/stores/selectCatalogEntry';
 import { selectTransfers } from '@/stores/transferStore';
 
@@ -25,6 +26,7 @@ export function createDownloadService(context: ServiceContext) {
   const {
     platform,
     authStore,
+    carryOverStore,
     downloadStore,
     purchasesStore,
     settingsStore,
@@ -54,6 +56,10 @@ export function createDownloadService(context: ServiceContext) {
 
   function findDownload(trackId: string) {
     return [...downloadStore.getState().products.values()].find(({ files }) => files.has(trackId));
+  }
+
+  function findDownloadedTrack(trackId: string): CatalogTrack | undefined {
+    return findDownload(trackId)?.tracks.find(({ id }) => id === trackId);
   }
 
   function getProductTracks(productId: string): CatalogTrack[] {
@@ -98,7 +104,19 @@ export function createDownloadService(context: ServiceContext) {
     );
   }
 
+  function canDownloadAgain(trackId: string): boolean {
+    const product = findDownload(trackId)?.product;
+    if (!product) return false;
+    return selectCanDownloadAgain(purchasesStore.getState(), carryOverStore.getState(), product);
+  }
+
+  function reportDeletionError(): void {
+    snackbarStore.getState().showSnackbar({ kind: 'error', text: "Couldn't remove a download" });
+  }
+
   return {
+    canDownloadAgain,
+
     start(): void {
       createTransferScheduler(context, repository, tasks).start();
       createMetadataSync(context, repository).start();
@@ -146,22 +164,21 @@ export function createDownloadService(context: ServiceContext) {
       await memberLoad;
       const { transfersByProductId } = transferStore.getState();
       removeTransfers(productIds.flatMap((id) => transfersByProductId.get(id) ?? []));
-      await repository.deleteProducts(productIds).catch(() => {
-        snackbarStore
-          .getState()
-          .showSnackbar({ kind: 'error', text: "Couldn't remove a download" });
-      });
+      await repository.deleteProducts(productIds).catch(reportDeletionError);
     },
 
     /** Replaces the file with a failed transfer, unless it could not be downloaded again. */
     async reportCorruptDownload(trackId: string): Promise<void> {
       await memberLoad;
-      const download = findDownload(trackId);
-      const track = download?.tracks.find(({ id }) => id === trackId);
-      if (!track || download?.product.downloadEligibility === 'none') return;
-      await repository.updateProduct(track.productId, (directory) =>
-        directory.deleteContainers(trackId),
-      );
+      const track = findDownloadedTrack(trackId);
+      if (!track || !canDownloadAgain(trackId)) return;
+      try {
+        await repository.updateProduct(track.productId, (directory) =>
+          directory.deleteContainers(trackId),
+        );
+      } catch {
+        return reportDeletionError();
+      }
       if (findTransfers({ trackId }).some(isPending)) return;
       putTransfers([
         failTransfer(enqueueTransfer(undefined, buildRequest(track, 'requested'), 0), 'corrupt'),
@@ -170,7 +187,7 @@ export function createDownloadService(context: ServiceContext) {
 
     /** Resolves with no lines for a track without lyrics, and with undefined when none are saved. */
     async readSavedLyrics(trackId: string): Promise<LyricLine[] | undefined> {
-      const track = findDownload(trackId)?.tracks.find(({ id }) => id === trackId);
+      const track = findDownloadedTrack(trackId);
       if (!track) return undefined;
       return track.hasLyrics ? repository.readLyrics(track.productId, trackId) : [];
     },

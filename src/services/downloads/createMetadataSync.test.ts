@@ -11,6 +11,8 @@ import {
   setConnectionType,
 } from '@test/downloads';
 import { buildProduct } from '@test/factories';
+import { flushPromises } from '@test/flushPromises';
+import { deliverSlowResponses } from '@test/news';
 
 const METADATA_PATH = 'downloads/member-1/product-1/product.json';
 
@@ -111,6 +113,25 @@ test.each([
   await refreshPurchases(app);
 
   expect(writeFile).not.toHaveBeenCalled();
+});
+
+test('does not recreate the directory of a product that is deleted during a refresh', async () => {
+  const app = await launchWithDownload('complete', {
+    products: [buildProduct(), buildProduct({ id: 'second' })],
+  });
+  await downloadProduct(app, 'second');
+  publishLyrics(app, 'First line');
+  app.server.setResponseMode('slow');
+  void app.purchasesService.refresh();
+  await flushPromises();
+  await deliverSlowResponses();
+
+  await app.downloadService.deleteDownloads(['second']);
+  await deliverSlowResponses();
+
+  expect(await app.platform.documentStorage.listDirectory('downloads/member-1')).toEqual([
+    'product-1',
+  ]);
 });
 
 describe('unreadable metadata', () => {

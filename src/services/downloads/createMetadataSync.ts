@@ -41,7 +41,8 @@ export function createMetadataSync(context: ServiceContext, repository: Download
     if (!purchase) return;
     if (!getDownload(productId)) {
       await repository.updateProduct(productId, async (directory) => {
-        if (!getDownload(productId)) await directory.saveMetadata(purchase, []);
+        const needsRepair = !getDownload(productId) && (await directory.hasContainer());
+        if (needsRepair) await directory.saveMetadata(purchase, []);
       });
     }
 
@@ -57,7 +58,7 @@ export function createMetadataSync(context: ServiceContext, repository: Download
 
   const syncProducts = coalesceCalls(async () => {
     if (!downloadStore.getState().isLoaded) return;
-    const productIds = await repository.listProductIds();
+    const productIds = await repository.listProductIds().catch(() => []);
     for (const [index, productId] of productIds.entries()) {
       // A write fails on a full disk, and is repeated after the next refresh.
       await syncProduct(productId).catch(() => {});

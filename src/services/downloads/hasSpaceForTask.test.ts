@@ -55,6 +55,17 @@ test('fails without a retry when the disk fills during a transfer', async () => 
   expect(listPartialFilePaths(app)).toEqual([]);
 });
 
+test('reports a disk that has no room for the metadata of a received file', async () => {
+  const app = await launchWithDownload('silent');
+  const [{ downloadBytes }] = app.purchasesStore.getState().products;
+  app.phone.disk.capacityBytes = downloadBytes.hiRes;
+
+  await setBodyMode(app, 'complete');
+  await jest.runAllTimersAsync();
+
+  expect(listTransferStates(app)).toEqual([STORAGE_FULL]);
+});
+
 test('succeeds on a retry after the downloads are deleted from a full disk', async () => {
   const app = await launchWithDownload('complete', {
     products: [buildProduct(), buildProduct({ id: 'second' })],

@@ -1,6 +1,7 @@
 import type { CatalogTrack } from '@/api/types';
 import type { DownloadedFile } from '@/core/downloads/downloadedFile';
 import {
+  CONTAINER_FILE_SUFFIX,
   COVER_FILE_NAME,
   getContainerFileName,
   getLyricsFileName,
@@ -85,6 +86,11 @@ export function openProductDirectory(storage: FileStorage, memberId: string, pro
     return new Set(fileNames);
   }
 
+  async function hasContainer(): Promise<boolean> {
+    const fileNames = await storage.listDirectory(directoryPath);
+    return fileNames.some((name) => name.endsWith(CONTAINER_FILE_SUFFIX));
+  }
+
   /** Returns undefined when there is no container, or no readable metadata. */
   async function readDownload(): Promise<DownloadedProduct | undefined> {
     const fileNames = await listFileNames();
@@ -148,6 +154,7 @@ export function openProductDirectory(storage: FileStorage, memberId: string, pro
   }
 
   return {
+    hasContainer,
     readDownload,
     saveMetadata,
     addContainer,
