@@ -27,13 +27,13 @@ export interface PlayTracksRequest {
 
 /** The user's actions on the queue. Nothing else changes its entries or their order. */
 export function createQueueCommands(context: ServiceContext, queuePlayer: QueuePlayer) {
-  const { queueStore, playbackStore } = context;
+  const { queueStore, playbackStore, libraryStore } = context;
   const getQueue = () => queueStore.getState().queue;
 
   function applyEdit(queue: Queue): void {
     const isSameEntry = getCurrentEntry(queue) === getCurrentEntry(getQueue());
-    // A current track that the library no longer has hides the player, and would hide the edit too.
-    if (isSameEntry && getCurrentTrack(context)) queueStore.setState({ queue });
+    const isTrackMissing = libraryStore.getState().isLoaded && !getCurrentTrack(context);
+    if (isSameEntry && !isTrackMissing) queueStore.setState({ queue });
     else queuePlayer.startQueue(queue, playbackStore.getState().isPlaying);
     if (queue.entries.length === 0) queueStore.setState({ source: undefined });
   }

@@ -1,30 +1,35 @@
 import { formatCount } from '@/core/format/formatCount';
-import type { Track } from '@/core/library/track';
 import { clampPosition } from '@/core/playback/clampPosition';
 import { findPlayableEntry, type SearchStart } from '@/core/queue/findPlayableEntry';
 import { getCurrentEntry, type Queue } from '@/core/queue/queue';
 import type { ServiceContext } from '@/services/serviceContext';
+import { selectCurrentTrackId } from '@/stores/queueStore';
 
 import type { TrackPlayer } from './createTrackPlayer';
-import { getCurrentTrack, getTrack } from './trackLookup';
+import { getCurrentTrack, getPlayableTrack, getTrack } from './trackLookup';
 
 export type QueuePlayer = ReturnType<typeof createQueuePlayer>;
 
 /** Keeps the track player and the playback state in step with the queue's current entry. */
 export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPlayer) {
-  const { queueStore, playbackStore, progressStore, snackbarStore } = context;
+  const { queueStore, playbackStore, progressStore, libraryStore, snackbarStore } = context;
   /** Skipped until the user asks for them again, so that a queue of only such tracks stops. */
   const failedTrackIds = new Set<string>();
+  /** The current entry was started, but the library is loading and has not found its track yet. */
+  let isAwaitingLibrary = false;
+  const getCurrentTrackId = () => selectCurrentTrackId(queueStore.getState());
 
-  function isPlayable(track: Track | undefined): track is Track {
-    return track?.availability === 'playable' && !failedTrackIds.has(track.id);
+  /** No track counts as missing until the library has loaded. */
+  function mayBePlayable(trackId: string | undefined): boolean {
+    if (trackId === undefined || failedTrackIds.has(trackId)) return false;
+    return !libraryStore.getState().isLoaded || getPlayableTrack(context, trackId) !== undefined;
   }
 
   function findEntry(start: SearchStart, queue = queueStore.getState().queue) {
     return findPlayableEntry(queue, {
       start,
       repeatMode: queueStore.getState().repeatMode,
-      isPlayable: (trackId) => isPlayable(getTrack(context, trackId)),
+      isPlayable: mayBePlayable,
     });
   }
 
@@ -33,9 +38,12 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
     playbackStore.setState({ status, isPlaying: false, isBuffering: false });
   }
 
-  function loadTrack(track: Track, isPlaying: boolean): void {
+  function loadCurrentTrack(isPlaying: boolean): void {
+    const track = getPlayableTrack(context, getCurrentTrackId());
+    isAwaitingLibrary = !track;
     playbackStore.setState({ status: 'loading', isPlaying, isBuffering: false });
-    trackPlayer.loadTrack(track, findEntry('next')?.trackId);
+    if (track) trackPlayer.loadTrack(track, findEntry('next')?.trackId);
+    else trackPlayer.unloadTrack();
   }
 
   /** Adopts `queue`, and rewinds the progress to the start of its current entry. */
@@ -43,6 +51,7 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
     const entry = getCurrentEntry(queue);
     const isSameEntry = entry === getCurrentEntry(queueStore.getState().queue);
     const durationMs = getTrack(context, entry?.trackId)?.durationMs ?? 0;
+    isAwaitingLibrary = false;
     playbackStore.setState((state) => ({
       status: 'loading',
       loopRange: isSameEntry ? state.loopRange : undefined,
@@ -57,15 +66,14 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
     { queue = queueStore.getState().queue, isPlaying = true } = {},
   ): boolean {
     const match = findEntry(start, queue);
-    const track = getTrack(context, match?.trackId);
-    if (!match || !track) return false;
+    if (!match) return false;
 
     if (match.skippedCount > 0) {
       const text = `Skipped ${formatCount(match.skippedCount, 'unavailable track')}`;
       snackbarStore.getState().showSnackbar({ kind: 'info', text });
     }
     beginPass({ ...queue, currentIndex: match.index });
-    loadTrack(track, isPlaying);
+    loadCurrentTrack(isPlaying);
     return true;
   }
 
@@ -86,11 +94,10 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
   }
 
   /** Loads the current entry at the position at which it was stopped or restored. */
-  function resumeQueue(): void {
+  function resumeQueue(isPlaying: boolean): void {
     failedTrackIds.clear();
-    const track = getCurrentTrack(context);
-    if (isPlayable(track)) loadTrack(track, true);
-    else startQueue(queueStore.getState().queue, true);
+    if (mayBePlayable(getCurrentTrackId())) loadCurrentTrack(isPlaying);
+    else startQueue(queueStore.getState().queue, isPlaying);
   }
 
   function isActive(): boolean {
@@ -100,7 +107,7 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
 
   function setPlaying(isPlaying: boolean): void {
     if (isPlaying === playbackStore.getState().isPlaying) return;
-    if (!isActive()) return resumeQueue();
+    if (!isActive()) return resumeQueue(true);
     progressStore.setState({ measuredAt: Date.now() });
     playbackStore.setState({ isPlaying });
     trackPlayer.setPlaying(isPlaying);
@@ -115,7 +122,8 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
   /** Stops a track that was deleted or locked, and keeps the entry that plays next decrypted. */
   function reconcileTracks(): void {
     if (!isActive()) return;
-    if (!isPlayable(getCurrentTrack(context))) return stopPlayback('idle');
+    if (isAwaitingLibrary) return resumeQueue(playbackStore.getState().isPlaying);
+    if (!getPlayableTrack(context, getCurrentTrackId())) return stopPlayback('idle');
     // While the current track is decrypted, a second decryption would delay it.
     if (playbackStore.getState().status === 'ready') {
       trackPlayer.prefetchTrack(getTrack(context, findEntry('next')?.trackId));

@@ -9,7 +9,7 @@ import type { PlayerDriverEvent } from './createPlayerDriver';
 import { createTrackPlayer } from './createTrackPlayer';
 import { handleInterruptions } from './handleInterruptions';
 import { reportPlaybackFailure } from './reportPlaybackFailure';
-import { getTrack } from './trackLookup';
+import { getPlayableTrack } from './trackLookup';
 
 const CACHE_DIRECTORY_PATH = 'playback/video';
 
@@ -21,7 +21,7 @@ export function createVideoController(
 ) {
   const { platform, videoStore, libraryStore, environmentStore } = context;
   const trackPlayer = createTrackPlayer(context, platform.videoPlayer, CACHE_DIRECTORY_PATH);
-  const getClip = () => getTrack(context, videoStore.getState().trackId);
+  const getClip = () => getPlayableTrack(context, videoStore.getState().trackId);
 
   function failClip(): void {
     trackPlayer.unloadTrack();
@@ -30,7 +30,7 @@ export function createVideoController(
 
   function loadClip(): void {
     const clip = getClip();
-    if (clip?.availability !== 'playable') return failClip();
+    if (!clip) return failClip();
     videoStore.setState({ status: 'loading', isPlaying: true, durationMs: clip.durationMs });
     trackPlayer.loadTrack(clip);
   }
@@ -100,7 +100,7 @@ export function createVideoController(
 
   function stopUnavailableClip(): void {
     const isOpen = selectIsClipOpen(videoStore.getState());
-    if (isOpen && getClip()?.availability !== 'playable') failClip();
+    if (isOpen && !getClip()) failClip();
   }
 
   return {

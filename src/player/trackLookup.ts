@@ -1,4 +1,4 @@
-import type { Track } from '@/core/library/track';
+import { isPlayable, type Track } from '@/core/library/track';
 import type { ServiceContext } from '@/services/serviceContext';
 import { selectCurrentTrackId } from '@/stores/queueStore';
 
@@ -7,6 +7,14 @@ export function getTrack(
   trackId: string | undefined,
 ): Track | undefined {
   return trackId === undefined ? undefined : libraryStore.getState().tracksById.get(trackId);
+}
+
+export function getPlayableTrack(
+  context: ServiceContext,
+  trackId: string | undefined,
+): Track | undefined {
+  const track = getTrack(context, trackId);
+  return track && isPlayable(track) ? track : undefined;
 }
 
 export function getCurrentTrack(context: ServiceContext): Track | undefined {
