@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { FatalErrorView } from '@/components/FatalErrorView';
 import type { AppServices } from '@/createAppServices';
 import { useAppColorScheme } from '@/hooks/useAppColorScheme';
 import { ServicesContext } from '@/hooks/useServices';
@@ -17,14 +18,31 @@ interface AppProps {
   initialNavigationState?: InitialState;
 }
 
-export function App({ services, initialNavigationState }: AppProps) {
-  const colorScheme = useAppColorScheme(services.settingsStore);
-  const AudioPlayerView = services.platform.audioPlayer.View;
-  const [isReady, setIsReady] = useState(false);
+function AppContent({ services, initialNavigationState }: AppProps) {
+  const [launchStatus, setLaunchStatus] = useState<'pending' | 'ready' | 'failed'>('pending');
 
   useEffect(() => {
-    void services.ready.then(() => setIsReady(true));
+    services.ready.then(
+      () => setLaunchStatus('ready'),
+      () => setLaunchStatus('failed'),
+    );
   }, [services]);
+
+  if (launchStatus === 'pending') return null;
+  if (launchStatus === 'ready') return <RootNavigator initialState={initialNavigationState} />;
+  return (
+    <FatalErrorView
+      title="Otodana couldn't start"
+      message="Your saved data couldn't be read. If this keeps happening, restart your phone."
+      onRetry={services.platform.restartApp}
+    />
+  );
+}
+
+export function App({ services, initialNavigationState }: AppProps) {
+  const colorScheme = useAppColorScheme(services);
+  const AudioPlayerView = services.platform.audioPlayer.View;
+  const closePlayer = () => services.playerViewStore.getState().setPlayerView('closed');
 
   return (
     <ServicesContext value={services}>
@@ -33,8 +51,8 @@ export function App({ services, initialNavigationState }: AppProps) {
         <AudioPlayerView style={styles.audioPlayer} />
         <SafeAreaProvider>
           <ThemeProvider colorScheme={colorScheme}>
-            <ErrorBoundary>
-              {isReady && <RootNavigator initialState={initialNavigationState} />}
+            <ErrorBoundary onReset={closePlayer}>
+              <AppContent services={services} initialNavigationState={initialNavigationState} />
             </ErrorBoundary>
           </ThemeProvider>
         </SafeAreaProvider>

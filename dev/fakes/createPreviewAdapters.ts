@@ -65,6 +65,11 @@ export async function createPreviewAdapters(): Promise<PlatformAdapters> {
     openShareSheet,
     pickFile,
     ...deviceEffectAdapters,
+    setAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
+    restartApp: async () => location.reload(),
   };
 }
 

@@ -1,37 +1,34 @@
-import { Component, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Component, type ReactNode } from 'react';
 
-import { createThemedStyles } from '@/theme/createThemedStyles';
+import { FatalErrorView } from './FatalErrorView';
 
-import { ErrorView } from './ui/ErrorView';
-
-function ErrorFallback({ onRetry }: { onRetry: () => void }) {
-  const styles = useStyles();
-  return (
-    <View style={styles.fallback}>
-      <ErrorView
-        title="Something went wrong"
-        message="Your music and playlists are safe. Try again to go back to Home."
-        onRetry={onRetry}
-      />
-    </View>
-  );
+interface ErrorBoundaryProps {
+  /** Resets any state outside `children` that would make them throw again. */
+  onReset: () => void;
+  children: ReactNode;
 }
 
-/** Replaces a tree that threw while rendering, and mounts it afresh on request. */
-export class ErrorBoundary extends Component<PropsWithChildren, { hasError: boolean }> {
+/** Replaces a tree that threw while rendering, and remounts it on request. */
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
   }
 
+  private readonly resetError = () => {
+    this.props.onReset();
+    this.setState({ hasError: false });
+  };
+
   override render() {
     if (!this.state.hasError) return this.props.children;
-    return <ErrorFallback onRetry={() => this.setState({ hasError: false })} />;
+    return (
+      <FatalErrorView
+        title="Something went wrong"
+        message="Your music and playlists are safe. Try again to go back to Home."
+        onRetry={this.resetError}
+      />
+    );
   }
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  fallback: { flex: 1, backgroundColor: colors.screenBackground },
-}));

@@ -56,4 +56,8 @@ export interface PlatformAdapters {
   pickFile(): Promise<ExternalFile | undefined>;
   setKeepScreenAwake(isEnabled: boolean): Promise<void>;
   announceToScreenReader(message: string): void;
+  /** Sets the color scheme of what the system draws: the keyboard, dialogs and system bars. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  /** Runs the entry point again in a new JavaScript runtime. */
+  restartApp(): Promise<void>;
 }

@@ -45,5 +45,7 @@ export function createFakePlatform(server: FakeServer, phone: FakePhone) {
     pickFile: jest.fn().mockResolvedValue(undefined),
     setKeepScreenAwake: jest.fn(async () => {}),
     announceToScreenReader: jest.fn(),
+    setAppearance: jest.fn(),
+    restartApp: jest.fn(async () => {}),
   };
 }

@@ -1,6 +1,6 @@
 import { Paths } from 'expo-file-system';
 import * as KeepAwake from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createNativeAdapters } from './createNativeAdapters';
 
@@ -46,4 +46,15 @@ test.each([
   await createNativeAdapters().setKeepScreenAwake(isEnabled);
 
   expect(KeepAwake[functionName]).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['dark', 'dark'],
+])('setAppearance(%s) sets the color scheme %s', (appearance, expectedColorScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createNativeAdapters().setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedColorScheme);
 });

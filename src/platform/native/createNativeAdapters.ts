@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getAdapter } from 'axios';
+import { reloadAppAsync } from 'expo';
 import { getAndroidId, nativeApplicationVersion } from 'expo-application';
 import { getRandomBytesAsync } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native';
 
 import type { PlatformAdapters } from '@/platform/platformAdapters';
 
@@ -60,5 +61,8 @@ export function createNativeAdapters(): PlatformAdapters {
     setKeepScreenAwake: (isEnabled) =>
       isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake(),
     announceToScreenReader: (message) => AccessibilityInfo.announceForAccessibility(message),
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    restartApp: () => reloadAppAsync(),
   };
 }
