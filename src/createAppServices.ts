@@ -22,9 +22,12 @@ import { reportReadError, reportWriteError } from '@/services/storageErrors';
 import { monitorEnvironment } from '@/services/sync/monitorEnvironment';
 import { persistedLastMember } from '@/stores/authStore';
 import { createAppStores } from '@/stores/createAppStores';
+import { persistedLibrary } from '@/stores/libraryStore';
+import { persistedLyricOffsets } from '@/stores/lyricsStore';
 import { persistedMenu } from '@/stores/menuStore';
 import { observeStore } from '@/stores/observeStore';
 import { createPersistence } from '@/stores/persistence/createPersistence';
+import { persistedRecentSearches } from '@/stores/searchStore';
 import { persistedSettings } from '@/stores/settingsStore';
 
 export type AppServices = ReturnType<typeof createAppServices>;
@@ -60,7 +63,7 @@ export function createAppServices(platform: PlatformAdapters) {
     videoController: createVideoController(context, playbackController, downloadService),
   };
 
-  /** A service's `start` waits only for saved state that the user can edit, never for the network. */
+  /** Waits only for the session and the small saved values. The services load the rest. */
   async function startServices(): Promise<void> {
     await Promise.all([
       monitorEnvironment(context),
@@ -69,6 +72,9 @@ export function createAppServices(platform: PlatformAdapters) {
         .then(sessionService.restoreSession),
       persistence.persistFields(stores.settingsStore, persistedSettings),
       persistence.persistFields(stores.menuStore, persistedMenu),
+      persistence.persistFields(stores.libraryStore, persistedLibrary),
+      persistence.persistFields(stores.searchStore, persistedRecentSearches),
+      persistence.persistRecords(stores.lyricsStore, persistedLyricOffsets),
     ]);
     // The user leaves the app to free storage, and the process may end while in the background.
     observeStore(
@@ -76,7 +82,7 @@ export function createAppServices(platform: PlatformAdapters) {
       (state) => state.isForeground,
       persistence.retryFailedSaves,
     );
-    await Promise.all(Object.values(startableServices).map((service) => service.start()));
+    Object.values(startableServices).forEach((service) => service.start());
   }
 
   return {

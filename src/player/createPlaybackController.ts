@@ -71,7 +71,7 @@ export function createPlaybackController(
       playbackStore.setState({ loopRange });
     },
 
-    async start(): Promise<void> {
+    start(): void {
       trackPlayer.deleteStaleFiles();
       handleTrackEvents(context, trackPlayer, queuePlayer, downloadService);
       handleInterruptions(trackPlayer, playbackStore, queuePlayer.setPlaying);

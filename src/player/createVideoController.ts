@@ -121,7 +121,7 @@ export function createVideoController(
       videoStore.setState(videoStore.getInitialState());
     },
 
-    async start(): Promise<void> {
+    start(): void {
       trackPlayer.deleteStaleFiles();
       trackPlayer.subscribe(handlePlayerEvent);
       handleInterruptions(trackPlayer, videoStore, setPlaying);

@@ -13,7 +13,6 @@ type PlaylistsById = ReadonlyMap<string, Playlist>;
 
 /** An invalid `name` throws a RangeError. A change to a deleted playlist is ignored. */
 export interface PlaylistState {
-  /** Loading replaces `playlists`, so no playlist may be created before this is true. */
   isLoaded: boolean;
   /** The storage refused to read the playlists or the play history. */
   hasLoadFailed: boolean;
@@ -84,5 +83,9 @@ export const persistedPlaylists: PersistedRecords<PlaylistState, Playlist> = {
     updatedAt: z.number(),
   }),
   selectRecords: (state) => state.playlists,
-  restoreRecords: (playlists) => ({ playlists, isLoaded: true }),
+  // Keeps a playlist that was created during the load.
+  restoreRecords: (savedPlaylists, { playlists }) => ({
+    playlists: new Map([...savedPlaylists, ...playlists]),
+    isLoaded: true,
+  }),
 };

@@ -11,7 +11,7 @@ export interface ThemeSong {
 }
 
 interface CommonTrackFields {
-  /** A store track has the server's id. A device track has `device:` before the system's id. */
+  /** A store track has the server's id. A device track has the system's id after a prefix. */
   id: string;
   title: string;
   phoneticTitle?: string;

@@ -1,3 +1,4 @@
+import { isDeviceTrackId } from '@/core/library/deviceTrackId';
 import type { StoreTrack, Track } from '@/core/library/track';
 
 import { getTrackIds } from './entryEdits';
@@ -19,7 +20,7 @@ export function findMissingTracks(
     const track = tracksById.get(trackId);
     if (track?.availability === 'playable') continue;
     // Only its id tells the source of a track that the library does not know.
-    missingTracks.sources.add(trackId.startsWith('device:') ? 'device' : 'store');
+    missingTracks.sources.add(isDeviceTrackId(trackId) ? 'device' : 'store');
     if (track?.source === 'store' && track.availability === 'notDownloaded') {
       missingTracks.notDownloadedTracks.push(track);
     }

@@ -12,9 +12,9 @@ function getTitle({ title, filePath }: DeviceAudioItem): string {
   return title?.trim() || filePath?.replace(DIRECTORY_OR_EXTENSION_PATTERN, '') || UNKNOWN_TITLE;
 }
 
-export function convertToDeviceTrack(item: DeviceAudioItem): DeviceTrack {
+export function convertToDeviceTrack(item: DeviceAudioItem, idPrefix: string): DeviceTrack {
   return {
-    id: `device:${item.id}`,
+    id: idPrefix + item.id,
     source: 'device',
     systemId: item.id,
     uri: item.uri,

@@ -1,12 +1,6 @@
+import { returnToApp } from '@test/appActions';
 import { buildAudioItem } from '@test/factories';
-import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
-
-function returnToApp({ platform }) {
-  platform.foregroundMonitor.setForeground(false);
-  platform.foregroundMonitor.setForeground(true);
-  return flushPromises();
-}
 
 function getSongIds({ libraryStore }) {
   return libraryStore.getState().songs.map((song) => song.id);
@@ -146,6 +140,22 @@ describe('device tracks', () => {
     await returnToApp(app);
 
     expect(app.libraryStore.getState().songs).toMatchObject([{ id: 'device:1', title: 'Edited' }]);
+  });
+
+  test('an id survives a relaunch on an Android phone', async () => {
+    const app = await (await launchWithOneTrack()).relaunch({ systemDeviceId: 'phone-a' });
+
+    const relaunchedApp = await app.relaunch({ systemDeviceId: 'phone-a' });
+
+    expect(getSongIds(relaunchedApp)).toEqual(getSongIds(app));
+  });
+
+  test('an id from a backup matches no track of another Android phone', async () => {
+    const app = await (await launchWithOneTrack()).relaunch({ systemDeviceId: 'phone-a' });
+
+    const restoredApp = await app.relaunch({ systemDeviceId: 'phone-b' });
+
+    expect(getSongIds(restoredApp)).not.toEqual(getSongIds(app));
   });
 
   test('an unchanged track keeps its identity when another is added', async () => {

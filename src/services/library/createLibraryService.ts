@@ -1,10 +1,10 @@
 import { coalesceCalls } from '@/core/async/coalesceCalls';
+import { getDeviceTrackIdPrefix } from '@/core/library/deviceTrackId';
 import type { DeviceTrack } from '@/core/library/track';
 import type { MusicPermission } from '@/platform/deviceLibrary';
 import type { ServiceContext } from '@/services/serviceContext';
-import { persistedLibrary, type LibraryState } from '@/stores/libraryStore';
+import { type LibraryState } from '@/stores/libraryStore';
 import { observeStore } from '@/stores/observeStore';
-import { persistedRecentSearches } from '@/stores/searchStore';
 
 import { convertToDeviceTrack } from './convertToDeviceTrack';
 import { observeStoreTracks } from './observeStoreTracks';
@@ -16,8 +16,9 @@ function resolvePermission(reported: MusicPermission, previous: MusicPermission)
 }
 
 export function createLibraryService(context: ServiceContext) {
-  const { downloadStore, environmentStore, libraryStore, persistence, snackbarStore } = context;
-  const { deviceLibrary } = context.platform;
+  const { downloadStore, environmentStore, libraryStore, snackbarStore } = context;
+  const { deviceLibrary, systemDeviceId } = context.platform;
+  const idPrefix = getDeviceTrackIdPrefix(systemDeviceId);
 
   /** Skips an unchanged value, so that a rescan that finds no change notifies no subscriber. */
   function setField<Key extends keyof LibraryState>(key: Key, value: LibraryState[Key]): void {
@@ -30,7 +31,7 @@ export function createLibraryService(context: ServiceContext) {
     setPermission(permission);
     const items = permission === 'granted' ? await deviceLibrary.queryAudioItems() : [];
     const library = libraryStore.getState();
-    return items.map((item) => reuseEqualTrack(library, convertToDeviceTrack(item)));
+    return items.map((item) => reuseEqualTrack(library, convertToDeviceTrack(item, idPrefix)));
   }
 
   function setPermission(permission: MusicPermission): void {
@@ -71,12 +72,8 @@ export function createLibraryService(context: ServiceContext) {
     return runPermissionAction(() => deviceLibrary.openPermissionSettings());
   }
 
-  async function start(): Promise<void> {
+  function start(): void {
     observeStoreTracks(context);
-    await Promise.all([
-      persistence.persistFields(libraryStore, persistedLibrary),
-      persistence.persistFields(context.searchStore, persistedRecentSearches),
-    ]);
     environmentStore.subscribe(({ isForeground }, previousState) => {
       if (isForeground && !previousState.isForeground) void scanDevice();
     });

@@ -6,7 +6,7 @@ import { parseLrcDocument } from '@/core/lyrics/parseLrcDocument';
 import type { DownloadService } from '@/services/downloads/createDownloadService';
 import type { ServiceContext } from '@/services/serviceContext';
 import { subscribeToRefreshTriggers } from '@/services/sync/subscribeToRefreshTriggers';
-import { persistedLyricOffsets, type LyricsState } from '@/stores/lyricsStore';
+import { type LyricsState } from '@/stores/lyricsStore';
 import { selectCurrentTrackId } from '@/stores/queueStore';
 
 import { createAddedLyricsStorage } from './createAddedLyricsStorage';
@@ -26,7 +26,7 @@ const NO_LYRICS: LoadResult = {
 
 /** Keeps `lyricsStore` on the lyrics of the current track. */
 export function createLyricsService(context: ServiceContext, downloadService: DownloadService) {
-  const { platform, persistence, lyricsStore, queueStore, libraryStore, downloadStore } = context;
+  const { platform, lyricsStore, queueStore, libraryStore, downloadStore } = context;
   const addedLyricsStorage = createAddedLyricsStorage(platform.documentStorage);
   let source = getCurrentSource();
   let latestLoadId = 0;
@@ -92,8 +92,7 @@ export function createLyricsService(context: ServiceContext, downloadService: Do
     ...createLyricsFileCommands(context, addedLyricsStorage, loadLyrics),
     retryFailedLoad,
 
-    async start(): Promise<void> {
-      await persistence.persistRecords(lyricsStore, persistedLyricOffsets);
+    start(): void {
       queueStore.subscribe(loadIfSourceChanged);
       libraryStore.subscribe(loadIfSourceChanged);
       downloadStore.subscribe(loadIfSourceChanged);

@@ -41,6 +41,17 @@ describe('playlists', () => {
     expect(getPlaylists(await app.relaunch())).toEqual({ 'Drive 🚗': ['A', 'B', 'A'] });
   });
 
+  test('saves a playlist that was created while the others were loading', async () => {
+    const firstLaunch = await launchTestApp();
+    createPlaylist(firstLaunch, ['A'], 'Drive');
+    const secondLaunch = await relaunchWithPendingReads(firstLaunch);
+
+    createPlaylist(secondLaunch, ['B'], 'Sunday');
+    secondLaunch.finishReads();
+
+    expect(getPlaylists(await secondLaunch.relaunch())).toEqual({ Drive: ['A'], Sunday: ['B'] });
+  });
+
   test('does not restore a deleted playlist', async () => {
     const app = await launchTestApp();
     const { id } = createPlaylist(app, ['A']);

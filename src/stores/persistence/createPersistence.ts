@@ -21,7 +21,7 @@ export interface PersistedFields<
 export interface PersistedRecords<State, Item> extends StoredFormat<Item> {
   keyPrefix: string;
   selectRecords(state: State): ReadonlyMap<string, Item>;
-  restoreRecords(records: Map<string, Item>): Partial<State>;
+  restoreRecords(records: Map<string, Item>, state: State): Partial<State>;
 }
 
 interface ErrorHandlers {
@@ -99,9 +99,8 @@ export function createPersistence(
     if (!storedItems || signal?.aborted) return false;
     const storedRecords = new Map<string, Item>();
     storedItems.forEach((item, key) => storedRecords.set(key.slice(keyPrefix.length), item));
-    store.setState(restoreRecords(storedRecords));
 
-    let savedRecords = selectRecords(store.getState());
+    let savedRecords: ReadonlyMap<string, Item> = storedRecords;
     async function saveRecords(state: State): Promise<void> {
       const records = selectRecords(state);
       if (records === savedRecords) return;
@@ -116,6 +115,7 @@ export function createPersistence(
       savedRecords = records;
     }
     saveOnChange(store, saveRecords, signal);
+    store.setState((state) => restoreRecords(storedRecords, state));
     return true;
   }
 
