@@ -3,6 +3,7 @@ import { selectActiveLineIndex } from '@/stores/lyricsStore';
 import { buildAudioItem } from './factories';
 import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestApp } from './launchTestApp';
+import { playTracks } from './playback';
 
 /** Four lines of 4 s each. The last one ends with the track. */
 export const SYNCED_LRC =
@@ -23,7 +24,7 @@ export async function playTrackIds({ playbackController }: TestApp, trackIds: st
 /** Plays `TWO_DEVICE_TRACKS`, which both have `lyricsText` in the phone's music library. */
 export async function playWithLyrics(app: TestApp, lyricsText = SYNCED_LRC) {
   app.platform.deviceLibrary.readEmbeddedLyrics.mockResolvedValue(lyricsText);
-  await playTrackIds(app, ['device:1', 'device:2']);
+  await playTracks(app, ['device:1', 'device:2']);
 }
 
 export async function launchWithLyrics(lyricsText = SYNCED_LRC) {

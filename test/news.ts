@@ -3,10 +3,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { NewsItem } from '@/api/types';
 
-import { SLOW_RESPONSE_DELAY_MS } from '../dev/fixtures/createFixtureApi';
 import { buildArtist, buildNewsItem } from './factories';
-import type { FakeServer } from './fakes/createFakeServer';
-import { flushPromises } from './flushPromises';
 import { TEST_START_TIME } from './launchTestApp';
 
 export { NEWS_PAGE_SIZE } from '../dev/fixtures/createArtistRoutes';
@@ -34,15 +31,4 @@ export function buildFollowerOptions(news: NewsItem[] = []) {
   };
 }
 
-/** The server handles the requests of `action` now, and answers in `deliverSlowResponses`. */
-export async function startSlowRequest(server: FakeServer, action: () => unknown) {
-  server.setResponseMode('slow');
-  action();
-  await flushPromises();
-  server.setResponseMode('normal');
-}
-
-export async function deliverSlowResponses() {
-  jest.advanceTimersByTime(SLOW_RESPONSE_DELAY_MS);
-  await flushPromises();
-}
+export { deliverSlowResponses, startSlowRequest } from './slowRequests';

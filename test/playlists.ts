@@ -1,4 +1,5 @@
 import { getTrackIds } from '@/core/playlists/entryEdits';
+import { countPlays } from '@/core/playlists/playHistory';
 import { selectSortedPlaylists } from '@/stores/playlistStore';
 
 import type { TestApp } from './launchTestApp';
@@ -11,4 +12,8 @@ export function createPlaylist({ playlistStore }: TestApp, trackIds: string[], n
 export function getPlaylists({ playlistStore }: TestApp) {
   const playlists = selectSortedPlaylists(playlistStore.getState());
   return Object.fromEntries(playlists.map(({ name, entries }) => [name, getTrackIds(entries)]));
+}
+
+export function getPlayCount({ playHistoryStore }: TestApp, trackId: string) {
+  return countPlays(playHistoryStore.getState().history, trackId);
 }

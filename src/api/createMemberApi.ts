@@ -14,7 +14,7 @@ import type {
   ServerLyricLine,
 } from './types';
 
-export interface AccessTokenProvider {
+interface AccessTokenProvider {
   /** Refreshes first if the current token has expired or equals `rejectedToken`. */
   getAccessToken(rejectedToken?: string): Promise<string>;
   /** Aborts when the current member signs out or is replaced by another. */

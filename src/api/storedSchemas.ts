@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { mediaFormatSchema } from '@/core/downloads/downloadedFile';
+
 import type { Account, Artist, CatalogTrack, Product, Tokens } from './types';
 
 // These validate API values that were saved on the phone. A field that the API gains later must be
@@ -17,8 +19,6 @@ export const tokensSchema = z.object({
   tokenExpiresAt: z.string(),
   refreshToken: z.string(),
 }) satisfies z.ZodType<Tokens>;
-
-export const mediaQualitySchema = z.enum(['hiRes', 'k320', 'video']);
 
 export const productTypeSchema = z.enum([
   'single',
@@ -65,9 +65,7 @@ export const catalogTrackSchema = z.object({
   discNumber: z.number(),
   trackNumber: z.number(),
   durationMs: z.number(),
-  quality: mediaQualitySchema,
-  bitDepth: z.number().optional(),
-  sampleRateHz: z.number().optional(),
+  ...mediaFormatSchema.shape,
   hasLyrics: z.boolean(),
   lyricsRevision: z.number(),
 }) satisfies z.ZodType<CatalogTrack>;

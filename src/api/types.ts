@@ -17,7 +17,6 @@ export type ProblemCode = Schemas['ProblemCode'];
 export type Product = Schemas['Product'];
 export type ProductType = Schemas['ProductType'];
 export type Purchases = Schemas['Purchases'];
-export type Release = Schemas['Release'];
 export type RequestedQuality = keyof Product['downloadBytes'];
 export type ServerLyricLine = Schemas['LyricLine'];
 export type TokenRequest = Schemas['TokenRequest'];

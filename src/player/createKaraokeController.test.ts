@@ -1,5 +1,5 @@
-import { selectCurrentTrackId } from '@/stores/queueStore';
-import { addLyricsFile, getActiveLineText, launchWithLyrics, playTrackIds } from '@test/lyrics';
+import { addLyricsFile, getActiveLineText, launchWithLyrics } from '@test/lyrics';
+import { getCurrentTrackId, playTracks } from '@test/playback';
 
 async function launchKaraoke(lyricsText?: string) {
   const app = await launchWithLyrics(lyricsText);
@@ -138,7 +138,7 @@ describe('loop', () => {
 
     await app.platform.audioPlayer.playToEnd();
 
-    expect(selectCurrentTrackId(app.queueStore.getState())).toBe('device:1');
+    expect(getCurrentTrackId(app)).toBe('device:1');
     expect(getPositionMs(app)).toBe(196_000);
   });
 
@@ -165,7 +165,7 @@ describe('loop', () => {
     ['Loop is pressed again', (app) => app.karaokeController.toggleLoop()],
     ['a line outside it is selected', (app) => app.karaokeController.selectLine(2)],
     ['the track changes', (app) => app.playbackController.skipToNext()],
-    ['the same track starts in a new queue', (app) => playTrackIds(app, ['device:1'])],
+    ['the same track starts in a new queue', (app) => playTracks(app, ['device:1'])],
     ['the lyrics are replaced', (app) => addLyricsFile(app, '[00:01.00]Other')],
   ])('is cleared when %s', async (_event, performAction) => {
     const app = await launchKaraoke();

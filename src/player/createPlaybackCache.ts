@@ -1,6 +1,6 @@
+import type { DownloadedFile } from '@/core/downloads/downloadedFile';
 import type { MediaFormat, StoreTrack, Track } from '@/core/library/track';
 import type { ServiceContext } from '@/services/serviceContext';
-import type { DownloadedFile } from '@/stores/downloadStore';
 
 import { decryptContainer } from './decryptContainer';
 

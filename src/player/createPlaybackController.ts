@@ -1,7 +1,7 @@
+import type { TimeRange } from '@/core/playback/timeRange';
 import type { RemoteCommand } from '@/platform/mediaSession';
 import type { DownloadService } from '@/services/downloads/createDownloadService';
 import type { ServiceContext } from '@/services/serviceContext';
-import type { LoopRange } from '@/stores/playbackStore';
 import { selectIsClipOpen } from '@/stores/videoStore';
 
 import { createQueueCommands } from './createQueueCommands';
@@ -67,7 +67,7 @@ export function createPlaybackController(
     },
 
     /** The range overrides auto-advance until the current entry changes. */
-    setLoopRange(loopRange: LoopRange | undefined): void {
+    setLoopRange(loopRange: TimeRange | undefined): void {
       playbackStore.setState({ loopRange });
     },
 

@@ -52,5 +52,13 @@ test('"End of track" pauses at the start of the next track', async () => {
 
   expect(getCurrentTrackId(app)).toBe('device:2');
   expect(getAudibleMedia(app)).toBeUndefined();
+});
+
+test('"End of track" turns itself off', async () => {
+  const app = await launchPlayingApp();
+
+  app.playbackController.setSleepTimer('endOfTrack');
+  await app.platform.audioPlayer.playToEnd();
+
   expect(app.playbackStore.getState().sleepTimer).toBeUndefined();
 });

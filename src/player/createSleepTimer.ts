@@ -7,7 +7,7 @@ import type { QueuePlayer } from './createQueuePlayer';
 import type { TrackPlayer } from './createTrackPlayer';
 
 /** A number of minutes, the end of the current track, or no timer. */
-export type SleepTimerSetting = number | 'endOfTrack' | undefined;
+type SleepTimerSetting = number | 'endOfTrack' | undefined;
 
 function convertToSleepTimer(setting: SleepTimerSetting): SleepTimer | undefined {
   if (setting === undefined) return undefined;

@@ -16,10 +16,15 @@ async function launchPlayingAlbum() {
   return app;
 }
 
-test('plays a download from a decrypted file with its real extension', async () => {
+test('plays a download from a decrypted file', async () => {
   const app = await launchPlayingAlbum();
 
   expect(getAudibleMedia(app)).toBe('album-1.hiRes');
+});
+
+test('gives the decrypted file the extension of its format', async () => {
+  const app = await launchPlayingAlbum();
+
   expect(app.platform.audioPlayer.state.uri).toMatch(/\.flac$/);
 });
 

@@ -30,12 +30,19 @@ async function launchPlayingDownloads(trackIds = ALBUM_TRACK_IDS) {
 }
 
 describe('sign-out', () => {
-  test('stops a store track and deletes the decrypted files', async () => {
+  test('stops a store track', async () => {
     const app = await launchPlayingDownloads();
 
     await signOut(app);
 
     expect(getAudibleMedia(app)).toBeUndefined();
+  });
+
+  test('deletes the decrypted files', async () => {
+    const app = await launchPlayingDownloads();
+
+    await signOut(app);
+
     expect(listDecryptedMedia(app)).toEqual([]);
   });
 
@@ -59,15 +66,22 @@ describe('sign-out', () => {
     await pressPlay(app);
 
     expect(getAudibleMedia(app)).toBeUndefined();
-    expect(app.snackbarStore.getState().message?.text).toBe('Sign in to play this track');
+    expect(getSnackbarText(app)).toBe('Sign in to play this track');
   });
 
-  test('lets a device track continue, and deletes the store track decrypted ahead', async () => {
+  test('lets a device track continue', async () => {
     const app = await launchPlayingDownloads(['device:1', 'album-1']);
 
     await signOut(app);
 
     expect(getAudibleMedia(app)).toBe(DEVICE_SONGS[0].uri);
+  });
+
+  test('deletes a store track that was decrypted while a device track played', async () => {
+    const app = await launchPlayingDownloads(['device:1', 'album-1']);
+
+    await signOut(app);
+
     expect(listDecryptedMedia(app)).toEqual([]);
   });
 });
@@ -85,7 +99,7 @@ describe('sign-in', () => {
     expect(startTask).not.toHaveBeenCalled();
   });
 
-  test("of another member neither plays nor deletes the first member's downloads", async () => {
+  test("of another member does not play the first member's downloads", async () => {
     const app = await launchPlayingDownloads();
     app.server.data.account = buildAccount({ id: 'account-2', memberId: 'member-2' });
 
@@ -94,6 +108,15 @@ describe('sign-in', () => {
 
     expect(getAudibleMedia(app)).toBeUndefined();
     expect(listDecryptedMedia(app)).toEqual([]);
+  });
+
+  test("of another member keeps the first member's files", async () => {
+    const app = await launchPlayingDownloads();
+    app.server.data.account = buildAccount({ id: 'account-2', memberId: 'member-2' });
+
+    await signIn(app);
+    await pressPlay(app);
+
     expect(listContainerPaths(app)).toHaveLength(4);
   });
 });
@@ -131,9 +154,7 @@ describe('a corrupt container', () => {
 
     await playTracks(app, ALBUM_TRACK_IDS);
 
-    expect(app.snackbarStore.getState().message?.text).toBe(
-      '“Harbour Lights 1” is damaged. Download it again',
-    );
+    expect(getSnackbarText(app)).toBe('“Harbour Lights 1” is damaged. Download it again');
     expect(setSource).toHaveBeenCalledTimes(1);
     expect(getAudibleMedia(app)).toBe('album-2.hiRes');
   });
@@ -171,12 +192,15 @@ describe('a full disk', () => {
     return app;
   }
 
-  test('is reported as such, and no download is deleted', async () => {
+  test('is reported as such', async () => {
     const app = await launchPlayingWithFreeBytes(0);
 
-    expect(app.snackbarStore.getState().message?.text).toBe(
-      'Not enough storage to play “Harbour Lights 1”',
-    );
+    expect(getSnackbarText(app)).toBe('Not enough storage to play “Harbour Lights 1”');
+  });
+
+  test('deletes no download', async () => {
+    const app = await launchPlayingWithFreeBytes(0);
+
     expect(listContainerPaths(app)).toHaveLength(4);
   });
 

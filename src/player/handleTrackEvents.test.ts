@@ -1,7 +1,7 @@
 // No test in this file runs a timer or a React render, as on Android with the screen off.
-import { getPlayCount } from '@/stores/playHistoryStore';
 import { TRACK_DURATION_MS } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
+import { getSnackbarText } from '@test/getSnackbarText';
 import { launchTestApp } from '@test/launchTestApp';
 import {
   DEVICE_SONGS,
@@ -12,9 +12,10 @@ import {
   listQueuedTrackIds,
   playTracks,
 } from '@test/playback';
+import { getPlayCount } from '@test/playlists';
 
-function listPlayCounts({ playHistoryStore }) {
-  return DEVICE_TRACK_IDS.map((trackId) => getPlayCount(playHistoryStore.getState(), trackId));
+function listPlayCounts(app) {
+  return DEVICE_TRACK_IDS.map((trackId) => getPlayCount(app, trackId));
 }
 
 describe('at the end of a track', () => {
@@ -138,14 +139,14 @@ describe('an unplayable track', () => {
 
     await playTracks(app, DEVICE_TRACK_IDS);
 
-    expect(app.snackbarStore.getState().message?.text).toBe("Can't play “Song 1”");
+    expect(getSnackbarText(app)).toBe("Can't play “Song 1”");
     expect(getAudibleMedia(app)).toBe(DEVICE_SONGS[1].uri);
   });
 
   test('that is missing is reported and skipped, and stays in the queue', async () => {
     const app = await launchPlayingApp({ trackIds: ['device:missing', 'device:2'] });
 
-    expect(app.snackbarStore.getState().message?.text).toBe('Skipped 1 unavailable track');
+    expect(getSnackbarText(app)).toBe('Skipped 1 unavailable track');
     expect(getAudibleMedia(app)).toBe(DEVICE_SONGS[1].uri);
     expect(listQueuedTrackIds(app)).toEqual(['device:missing', 'device:2']);
   });

@@ -23,13 +23,20 @@ test.each([
   expect(queueStore.getState()).toEqual(app.queueStore.getState());
 });
 
-test('restores paused, without a source and without lock-screen controls', async () => {
+test('restores paused, without a source', async () => {
   const app = await launchPlayingApp();
 
   const { playbackStore, platform } = await app.relaunch();
 
   expect(playbackStore.getState()).toMatchObject({ status: 'idle', isPlaying: false });
   expect(platform.audioPlayer.state.isLoaded).toBe(false);
+});
+
+test('restores without enabling the lock-screen controls', async () => {
+  const app = await launchPlayingApp();
+
+  const { platform } = await app.relaunch();
+
   expect(platform.mediaSession.enableControls).not.toHaveBeenCalled();
 });
 

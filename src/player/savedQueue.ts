@@ -1,22 +1,21 @@
 import { z } from 'zod';
 
 import { memoizeByReference } from '@/core/collections/memoizeByReference';
+import { trackEntrySchema } from '@/core/library/trackEntry';
 import { getCurrentEntry, moveToEntry, type QueueEntry } from '@/core/queue/queue';
 import { REPEAT_MODES } from '@/core/queue/repeatMode';
 import type { PersistedFields } from '@/stores/persistence/createPersistence';
 import type { ProgressState } from '@/stores/progressStore';
 import { QUEUE_SOURCE_KINDS, type QueueState } from '@/stores/queueStore';
 
-const entrySchema = z.object({ id: z.int(), trackId: z.string() });
-
 const contentsSchema = z.object({
-  entries: z.array(entrySchema).readonly(),
+  entries: z.array(trackEntrySchema).readonly(),
   shuffledEntryIds: z.array(z.int()).optional(),
   source: z.object({ kind: z.enum(QUEUE_SOURCE_KINDS), title: z.string() }).optional(),
 });
 
 const cursorSchema = z.object({
-  currentEntry: entrySchema.optional(),
+  currentEntry: trackEntrySchema.optional(),
   repeatMode: z.enum(REPEAT_MODES),
   positionMs: z.number(),
   durationMs: z.number(),

@@ -24,7 +24,7 @@ export interface FollowChange {
   isFollowed: boolean;
 }
 
-export interface ArtistsState extends CachedArtists, SyncState {
+interface ArtistsState extends CachedArtists, SyncState {
   /** Each artist's latest change that the server has not answered, by artist id. */
   pendingChanges: ReadonlyMap<string, FollowChange>;
   /** Increases whenever a pending change ends, as the server's feed may then differ. */

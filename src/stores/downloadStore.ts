@@ -4,8 +4,6 @@ import type { CatalogTrack, Product } from '@/api/types';
 import { memoizeByReference } from '@/core/collections/memoizeByReference';
 import type { DownloadedFile } from '@/core/downloads/downloadedFile';
 
-export type { DownloadedFile };
-
 export interface CatalogEntry {
   product: Product;
   /** All tracks of the product, downloaded or not. */

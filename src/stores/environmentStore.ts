@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ConnectionType } from '@/platform/networkMonitor';
 
-export interface EnvironmentState {
+interface EnvironmentState {
   connectionType: ConnectionType;
   isForeground: boolean;
 }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { NO_LOOP, type LineLoop } from '@/core/lyrics/lineLoop';
 
 /** Only the karaoke controller changes it, so that the player's loop range follows. */
-export interface KaraokeState {
+interface KaraokeState {
   loop: LineLoop;
 }
 

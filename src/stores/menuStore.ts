@@ -12,7 +12,7 @@ import {
 
 import type { PersistedFields } from './persistence/createPersistence';
 
-export interface MenuState {
+interface MenuState {
   tiles: MenuLayout;
   setTileVisible(key: TileKey, visible: boolean): void;
   moveTile(key: TileKey, visibleIndex: number): void;

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 
 import {
   addPlay,
-  countPlays,
   type Play,
   type PlayHistory,
   type PlayRecord,
@@ -11,7 +10,7 @@ import {
 
 import type { PersistedRecords } from './persistence/createPersistence';
 
-export interface PlayHistoryState {
+interface PlayHistoryState {
   isLoaded: boolean;
   history: PlayHistory;
   /** The plays recorded while the saved history was loading. */
@@ -38,10 +37,6 @@ export function createPlayHistoryStore() {
       set({ isLoaded: true, history: pendingPlays.reduce(addPlay, history), pendingPlays: [] });
     },
   }));
-}
-
-export function getPlayCount(state: PlayHistoryState, trackId: string): number {
-  return countPlays(state.history, trackId);
 }
 
 export const persistedPlayHistory: PersistedRecords<PlayHistoryState, readonly PlayRecord[]> = {

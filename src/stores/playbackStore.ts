@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { TimeRange } from '@/core/playback/timeRange';
+
 /** While `idle`, no source is loaded: the queue is empty, restored or stopped. */
 export type PlaybackStatus = 'idle' | 'loading' | 'ready' | 'failed';
 
@@ -7,18 +9,13 @@ export type PlaybackStatus = 'idle' | 'loading' | 'ready' | 'failed';
 export type SleepTimer =
   { kind: 'minutes'; minutes: number; endsAt: number } | { kind: 'endOfTrack' };
 
-export interface LoopRange {
-  startMs: number;
-  endMs: number;
-}
-
-export interface PlaybackState {
+interface PlaybackState {
   status: PlaybackStatus;
   /** The user's intent: it is already true while the track loads. */
   isPlaying: boolean;
   isBuffering: boolean;
   rate: number;
-  loopRange: LoopRange | undefined;
+  loopRange: TimeRange | undefined;
   sleepTimer: SleepTimer | undefined;
 }
 

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 /** What the full-screen player shows. It is an overlay above the navigator, not a route. */
 export type PlayerView = 'closed' | 'cover' | 'lyrics' | 'karaoke';
 
-export interface PlayerViewState {
+interface PlayerViewState {
   playerView: PlayerView;
   setPlayerView(playerView: PlayerView): void;
 }

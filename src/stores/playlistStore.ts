@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { memoizeByReference } from '@/core/collections/memoizeByReference';
+import { trackEntrySchema } from '@/core/library/trackEntry';
 import { appendTracks, type EntriesEdit } from '@/core/playlists/entryEdits';
 import type { Playlist } from '@/core/playlists/playlist';
 import { parseName } from '@/core/playlists/playlistName';
@@ -12,7 +13,7 @@ import type { PersistedRecords } from './persistence/createPersistence';
 type PlaylistsById = ReadonlyMap<string, Playlist>;
 
 /** An invalid `name` throws a RangeError. A change to a deleted playlist is ignored. */
-export interface PlaylistState {
+interface PlaylistState {
   isLoaded: boolean;
   /** The storage refused to read the playlists or the play history. */
   hasLoadFailed: boolean;
@@ -78,7 +79,7 @@ export const persistedPlaylists: PersistedRecords<PlaylistState, Playlist> = {
   schema: z.object({
     id: z.string(),
     name: z.string(),
-    entries: z.array(z.object({ id: z.number(), trackId: z.string() })),
+    entries: z.array(trackEntrySchema),
     createdAt: z.number(),
     updatedAt: z.number(),
   }),

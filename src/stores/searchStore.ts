@@ -7,7 +7,7 @@ import type { PersistedFields } from './persistence/createPersistence';
 
 const MAX_RECENT_QUERY_COUNT = 10;
 
-export interface SearchState {
+interface SearchState {
   /** Newest first. */
   recentQueries: string[];
   addRecentQuery(query: string): void;

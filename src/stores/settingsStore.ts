@@ -16,7 +16,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export interface SettingsState extends Settings {
+interface SettingsState extends Settings {
   updateSettings(changes: Partial<Settings>): void;
 }
 

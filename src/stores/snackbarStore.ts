@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-export interface SnackbarMessage {
+interface SnackbarMessage {
   text: string;
   kind: 'info' | 'success' | 'error';
   action?: { label: string; onPress: () => void };
 }
 
-export interface SnackbarState {
+interface SnackbarState {
   message: SnackbarMessage | undefined;
   /** Replaces the message that is showing. */
   showSnackbar(message: SnackbarMessage): void;

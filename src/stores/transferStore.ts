@@ -19,7 +19,7 @@ import type { PersistedRecords } from './persistence/createPersistence';
 type TransfersByProductId = ReadonlyMap<string, Transfer[]>;
 type TransferKey = Pick<Transfer, 'productId' | 'trackId'>;
 
-export interface TransferState {
+interface TransferState {
   /** The saved transfers are loaded and matched with the operating system's tasks. */
   isRestored: boolean;
   /** In queue order. No list is empty, and an unchanged list keeps its identity. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { PlaybackStatus } from './playbackStore';
 
-export interface VideoState {
+interface VideoState {
   /** The clip of the open video screen. */
   trackId: string | undefined;
   status: PlaybackStatus | 'ended';

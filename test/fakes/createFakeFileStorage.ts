@@ -1,4 +1,4 @@
-export type FakeDisk = ReturnType<typeof createFakeDisk>;
+type FakeDisk = ReturnType<typeof createFakeDisk>;
 
 /** One volume, shared by the document and the cache storage. A test may change every field. */
 export function createFakeDisk() {

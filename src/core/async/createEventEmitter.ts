@@ -1,7 +1,7 @@
 /** Adds a listener and returns the function that removes it. */
 export type Subscribe<Event> = (listener: (event: Event) => void) => () => void;
 
-export interface EventEmitter<Event> {
+interface EventEmitter<Event> {
   emit(event: Event): void;
   subscribe: Subscribe<Event>;
 }

@@ -1,4 +1,4 @@
-export interface RgbColor {
+interface RgbColor {
   red: number;
   green: number;
   blue: number;

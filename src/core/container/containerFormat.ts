@@ -20,7 +20,7 @@ export class ContainerFormatError extends Error {
   override name = 'ContainerFormatError';
 }
 
-export interface ContainerLayout {
+interface ContainerLayout {
   chunkSize: number;
   chunkCount: number;
   plaintextLength: number;

@@ -6,7 +6,6 @@ export const METADATA_FILE_NAME = 'product.json';
 export const COVER_FILE_NAME = 'cover.jpg';
 export const THUMBNAIL_FILE_NAME = 'thumbnail.jpg';
 export const CONTAINER_FILE_SUFFIX = '.otd';
-export const TEMPORARY_FILE_SUFFIX = '.tmp';
 
 export function getMemberDirectory(memberId: string): string {
   return `${DOWNLOADS_DIRECTORY}/${memberId}`;

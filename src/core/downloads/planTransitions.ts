@@ -21,11 +21,16 @@ function selectActiveTransfers(
   { now, isWaiting }: SchedulingConditions,
 ): Transfer[] {
   if (isWaiting) return [];
-  const due = transfers.filter((transfer) => isPending(transfer) && !isInBackoff(transfer, now));
-  const requested = due.filter(({ priority }) => priority === 'requested');
-  const backlog = due.filter(({ priority }) => priority === 'backlog');
-  const backlogLimit = requested.length > 0 ? MAX_BACKLOG_BESIDE_REQUESTED : MAX_ACTIVE_TRANSFERS;
-  return requested.concat(backlog.slice(0, backlogLimit)).slice(0, MAX_ACTIVE_TRANSFERS);
+  const dueTransfers = transfers.filter(
+    (transfer) => isPending(transfer) && !isInBackoff(transfer, now),
+  );
+  const requestedTransfers = dueTransfers.filter(({ priority }) => priority === 'requested');
+  const backlogTransfers = dueTransfers.filter(({ priority }) => priority === 'backlog');
+  const backlogLimit =
+    requestedTransfers.length > 0 ? MAX_BACKLOG_BESIDE_REQUESTED : MAX_ACTIVE_TRANSFERS;
+  return requestedTransfers
+    .concat(backlogTransfers.slice(0, backlogLimit))
+    .slice(0, MAX_ACTIVE_TRANSFERS);
 }
 
 function advanceTransfer(

@@ -1,5 +1,6 @@
+import type { TimeRange } from '@/core/playback/timeRange';
+
 import type { TimelineLine } from './lyricsTimeline';
-import type { TimeRange } from './wordFill';
 
 /** Lets the last note ring out, without repeating a whole instrumental break. */
 const LOOP_TAIL_MS = 2_000;

@@ -1,3 +1,5 @@
+import type { TimeRange } from '@/core/playback/timeRange';
+
 import type { LyricWord } from './lyrics';
 import type { TimelineLine } from './lyricsTimeline';
 import { splitIntoPhrases, type Phrase } from './splitIntoPhrases';
@@ -6,11 +8,6 @@ import { splitIntoPhrases, type Phrase } from './splitIntoPhrases';
 const MAX_FILLED_LINE_LENGTH = 200;
 /** Hebrew and Arabic, whose words a left-to-right row of views would reverse. */
 const RIGHT_TO_LEFT_PATTERN = /[\u05d0-\u06d3]/;
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
 
 export interface FillSegment {
   text: string;

@@ -1,14 +1,10 @@
+import { createEntries } from '@/core/library/trackEntry';
+
 import type { PlaylistEntry } from './playlist';
 
 type Entries = readonly PlaylistEntry[];
 
 export type EntriesEdit = (entries: Entries) => Entries;
-
-/** Returns one new entry per track, with ids that `existingEntries` does not use. */
-export function createEntries(existingEntries: Entries, trackIds: readonly string[]): Entries {
-  const highestId = existingEntries.reduce((id, entry) => Math.max(id, entry.id), 0);
-  return trackIds.map((trackId, index) => ({ id: highestId + 1 + index, trackId }));
-}
 
 export function getTrackIds(entries: Entries): string[] {
   return entries.map((entry) => entry.trackId);

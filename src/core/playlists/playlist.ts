@@ -1,8 +1,6 @@
-export interface PlaylistEntry {
-  /** Unique within the playlist, which can hold a track more than once. */
-  id: number;
-  trackId: string;
-}
+import type { TrackEntry } from '@/core/library/trackEntry';
+
+export type PlaylistEntry = TrackEntry;
 
 export interface Playlist {
   id: string;

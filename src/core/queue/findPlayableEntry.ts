@@ -10,7 +10,7 @@ interface SearchOptions {
   isPlayable(trackId: string): boolean;
 }
 
-export interface PlayableEntryMatch {
+interface PlayableEntryMatch {
   index: number;
   trackId: string;
   /** The number of unplayable entries that the search passed. */

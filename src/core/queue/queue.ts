@@ -1,10 +1,7 @@
 import { memoizeByReference } from '@/core/collections/memoizeByReference';
+import type { TrackEntry } from '@/core/library/trackEntry';
 
-export interface QueueEntry {
-  /** Unique within the queue, which can hold a track more than once. */
-  id: number;
-  trackId: string;
-}
+export type QueueEntry = TrackEntry;
 
 export interface Queue {
   /** The play order while shuffle is off. */

@@ -1,3 +1,5 @@
+import { createEntries } from '@/core/library/trackEntry';
+
 import {
   EMPTY_QUEUE,
   getCurrentEntry,
@@ -14,11 +16,6 @@ interface QueueOptions {
   /** Defaults to the first track, or to a random one with `shuffle`. */
   startIndex?: number;
   shuffle: boolean;
-}
-
-function createEntries(queue: Queue, trackIds: readonly string[]): QueueEntry[] {
-  const highestId = queue.entries.reduce((id, entry) => Math.max(id, entry.id), 0);
-  return trackIds.map((trackId, index) => ({ id: highestId + 1 + index, trackId }));
 }
 
 function editBothOrders(
@@ -45,12 +42,12 @@ export function createQueue(
 }
 
 export function appendTracks(queue: Queue, trackIds: readonly string[]): Queue {
-  const newEntries = createEntries(queue, trackIds);
+  const newEntries = createEntries(queue.entries, trackIds);
   return editBothOrders(queue, (entries) => entries.concat(newEntries));
 }
 
 export function insertTracksAfterCurrent(queue: Queue, trackIds: readonly string[]): Queue {
-  const newEntries = createEntries(queue, trackIds);
+  const newEntries = createEntries(queue.entries, trackIds);
   const currentEntry = getCurrentEntry(queue);
   return editBothOrders(queue, (entries) => {
     const insertionIndex = currentEntry ? entries.indexOf(currentEntry) + 1 : 0;

@@ -5,7 +5,7 @@ import { parseQuery } from './parseQuery';
 /** A code point with the accents and kana voicing marks that follow it. */
 const CHARACTER_PATTERN = /[^](?:[\u0300-\u036f]|[\u3099-\u309a]|[ﾞﾟ])*/gu;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

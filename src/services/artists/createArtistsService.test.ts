@@ -6,8 +6,10 @@ import {
 import { setConnectionType, switchMember } from '@test/downloads';
 import { buildArtist, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
+import { getSnackbarText } from '@test/getSnackbarText';
 import { launchTestApp } from '@test/launchTestApp';
-import { buildFollowerOptions, deliverSlowResponses, startSlowRequest } from '@test/news';
+import { buildFollowerOptions } from '@test/news';
+import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
 
 const FOLLOWED_ID = 'artist-1';
 const UNFOLLOWED_ID = 'artist-2';
@@ -26,10 +28,6 @@ function listFollowedNames({ artistsStore }) {
 
 function listFollowRequests({ server }) {
   return server.requestLog.filter((request) => request.endsWith('/follow'));
-}
-
-function getSnackbarText({ snackbarStore }) {
-  return snackbarStore.getState().message?.text;
 }
 
 describe('setFollowed', () => {

@@ -2,7 +2,7 @@ import { REQUEST_TIMEOUT_MS } from '@/api/createHttpClient';
 import { returnToApp, signIn } from '@test/appActions';
 import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
-import { deliverSlowResponses, startSlowRequest } from '@test/news';
+import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
 
 const ONE_HOUR_MS = 3_600_000;
 

@@ -1,7 +1,7 @@
 import { selectMayBeRegistered } from '@/stores/carryOverStore';
 import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
-import { deliverSlowResponses, startSlowRequest } from '@test/news';
+import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
 
 test('takes one slot for this phone', async () => {
   const { carryOverService, carryOverStore } = await launchTestApp({ isSignedIn: true });

@@ -17,20 +17,21 @@ export function announceOutcome(context: ServiceContext, { productId, priority }
   if (isBacklog && selectSchedulableTransfers(state).filter(isBacklogTransfer).some(isPending))
     return;
 
-  const remaining = isBacklog
+  const remainingTransfers = isBacklog
     ? selectTransfers(state).filter(isBacklogTransfer)
     : (state.transfersByProductId.get(productId) ?? []);
   const product = indexById(purchasesStore.getState().products).get(productId);
-  if (!product || remaining.some(isPending) || !environmentStore.getState().isForeground) return;
+  if (!product || remainingTransfers.some(isPending) || !environmentStore.getState().isForeground)
+    return;
 
-  if (remaining.length === 0) {
+  if (remainingTransfers.length === 0) {
     platform.haptics.trigger('success');
     platform.announceToScreenReader(
       isBacklog ? 'Downloads finished' : `${product.title} downloaded`,
     );
     return;
   }
-  const failedProductCount = new Set(remaining.map((transfer) => transfer.productId)).size;
+  const failedProductCount = new Set(remainingTransfers.map((transfer) => transfer.productId)).size;
   const subject = isBacklog ? formatCount(failedProductCount, 'purchase') : `“${product.title}”`;
   platform.haptics.trigger('medium');
   snackbarStore.getState().showSnackbar({ kind: 'error', text: `Couldn't download ${subject}` });

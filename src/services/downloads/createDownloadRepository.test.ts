@@ -95,7 +95,7 @@ test('lets the app start before the scan has finished', async () => {
   expect(downloadStore.getState().isLoaded).toBe(false);
 });
 
-test('finishes loading, with a message, when the downloads cannot be listed', async () => {
+test('finishes loading when the downloads cannot be listed', async () => {
   const firstLaunch = await launchWithDownload();
   const listDirectory = () => Promise.reject(new Error('I/O error'));
 
@@ -105,6 +105,16 @@ test('finishes loading, with a message, when the downloads cannot be listed', as
 
   expect(app.libraryStore.getState().isLoaded).toBe(true);
   expect(app.transferStore.getState().isRestored).toBe(true);
+});
+
+test('reports that the downloads cannot be listed', async () => {
+  const firstLaunch = await launchWithDownload();
+  const listDirectory = () => Promise.reject(new Error('I/O error'));
+
+  const app = await firstLaunch.relaunch({
+    documentStorage: { ...firstLaunch.platform.documentStorage, listDirectory },
+  });
+
   expect(getSnackbarText(app)).toBe("Couldn't open your saved data. Restart the app");
 });
 

@@ -1,4 +1,3 @@
-import { getPlayCount } from '@/stores/playHistoryStore';
 import {
   buildAlbum,
   downloadProduct,
@@ -16,6 +15,7 @@ import {
 } from '@test/downloads';
 import { buildCarryOverProduct, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
+import { createPlaylist, getPlayCount, getPlaylists } from '@test/playlists';
 
 const HI_RES_PATH = 'downloads/member-1/product-1/product-1-1.hiRes.otd';
 const K320_PATH = 'downloads/member-1/product-1/product-1-1.k320.otd';
@@ -215,16 +215,14 @@ describe('cancelling and deleting', () => {
 
   test('playlists and play counts survive a deletion', async () => {
     const app = await launchWithDownload();
-    app.playlistStore.getState().createPlaylist('Drive', ['product-1-1']);
+    createPlaylist(app, ['product-1-1']);
     app.playHistoryStore.getState().recordPlay('product-1-1', Date.now());
 
     await app.downloadService.deleteDownloads(['product-1']);
-    const { playlistStore, playHistoryStore } = await app.relaunch();
+    const relaunchedApp = await app.relaunch();
 
-    expect([...playlistStore.getState().playlists.values()]).toMatchObject([
-      { entries: [{ trackId: 'product-1-1' }] },
-    ]);
-    expect(getPlayCount(playHistoryStore.getState(), 'product-1-1')).toBe(1);
+    expect(getPlaylists(relaunchedApp)).toEqual({ Drive: ['product-1-1'] });
+    expect(getPlayCount(relaunchedApp, 'product-1-1')).toBe(1);
   });
 });
 

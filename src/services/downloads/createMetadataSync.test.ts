@@ -12,7 +12,7 @@ import {
 } from '@test/downloads';
 import { buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
-import { deliverSlowResponses } from '@test/news';
+import { deliverSlowResponses } from '@test/slowRequests';
 
 const METADATA_PATH = 'downloads/member-1/product-1/product.json';
 

@@ -37,7 +37,7 @@ export function createTransferScheduler(
   let lastEventAt = 0;
   let foregroundedAt = 0;
   let reconciledAt = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function readConditions(): SchedulingConditions {
     const { wifiOnly } = settingsStore.getState();
@@ -60,7 +60,7 @@ export function createTransferScheduler(
   }
 
   const reconcile = coalesceCalls(async () => {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     if (!transferStore.getState().isRestored) return grants.evictUnusedGrants([]);
     const conditions = readConditions();
     reconciledAt = conditions.now;
@@ -76,7 +76,7 @@ export function createTransferScheduler(
     // iOS suspends the app on the acknowledgement, so the next tasks must have been started.
     if (!transfers.some(isAwaitingStep)) tasks.acknowledgeEndedTasks();
     if (!conditions.isWaiting && transfers.some(isPending))
-      timer = setTimeout(reconcile, RECONCILE_INTERVAL_MS);
+      timeoutId = setTimeout(reconcile, RECONCILE_INTERVAL_MS);
   });
 
   function handleTaskEnd(event: Extract<DownloadEvent, { type: 'complete' | 'error' }>): void {

@@ -1,5 +1,6 @@
 import { REQUEST_TIMEOUT_MS } from '@/api/createHttpClient';
 import { RETRY_DELAYS_MS } from '@/core/downloads/transitions';
+import { signOut } from '@test/appActions';
 import {
   downloadProduct,
   launchMemberApp,
@@ -9,10 +10,12 @@ import {
   listFailureCounts,
   listPartialFilePaths,
   listTransferStates,
+  setBodyMode,
   setConnectionType,
   TOTAL_BACKOFF_MS,
 } from '@test/downloads';
 import { flushPromises } from '@test/flushPromises';
+import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
 
 const HOUR_MS = 3_600_000;
 
@@ -77,6 +80,25 @@ test('requests an expired URL again without using a retry', async () => {
 
   expect(app.phone.downloadSession.startedTrackIds).toHaveLength(2);
   expect(listFailureCounts(app)).toEqual([0]);
+});
+
+test('uses a retry when a new URL is refused', async () => {
+  const app = await launchWithDownload('silent');
+  jest.spyOn(app.server, 'handleRequest').mockResolvedValueOnce({ status: 403 });
+
+  await setBodyMode(app, 'complete');
+
+  expect(listFailureCounts(app)).toEqual([1]);
+});
+
+test('starts no task for a grant that arrives after sign-out', async () => {
+  const app = await launchMemberApp();
+  await startSlowRequest(app.server, () => downloadProduct(app));
+
+  await signOut(app);
+  await deliverSlowResponses();
+
+  expect(app.phone.downloadSession.startedTrackIds).toEqual([]);
 });
 
 test.each(['truncated', 'zeroed'])('never saves a %s container', async (bodyMode) => {

@@ -7,7 +7,6 @@ import {
   getLyricsFileName,
   getMemberDirectory,
   METADATA_FILE_NAME,
-  TEMPORARY_FILE_SUFFIX,
   THUMBNAIL_FILE_NAME,
 } from '@/core/downloads/downloadPaths';
 import type { MediaFormat } from '@/core/library/track';
@@ -17,6 +16,7 @@ import {
   type StoredFormat,
 } from '@/core/storage/versionedJson';
 import type { FileStorage } from '@/platform/fileStorage';
+import { TEMPORARY_FILE_SUFFIX, writeFileAtomically } from '@/services/writeFileAtomically';
 import type { CatalogEntry, DownloadedProduct } from '@/stores/downloadStore';
 
 import type { Attachment } from './attachments';
@@ -42,12 +42,6 @@ export function openProductDirectory(storage: FileStorage, memberId: string, pro
   async function readValue<Value>(fileName: string, format: StoredFormat<Value>) {
     const text = await storage.readText(getPath(fileName)).catch(() => undefined);
     return text === undefined ? undefined : parseVersioned(format, text);
-  }
-
-  async function writeAtomically(fileName: string, contents: string | Uint8Array): Promise<void> {
-    const temporaryPath = getPath(fileName + TEMPORARY_FILE_SUFFIX);
-    await storage.writeFile(temporaryPath, contents);
-    await storage.moveFile(temporaryPath, getPath(fileName));
   }
 
   /** Describes a container whose record was lost with an unreadable metadata file. */
@@ -121,12 +115,13 @@ export function openProductDirectory(storage: FileStorage, memberId: string, pro
     const saved = await readValue(METADATA_FILE_NAME, METADATA_FORMAT);
     const attachmentVersions = { ...saved?.attachmentVersions };
     for (const { fileName, version, contents } of attachments) {
-      await writeAtomically(fileName, contents);
+      await writeFileAtomically(storage, getPath(fileName), contents);
       attachmentVersions[fileName] = version;
     }
     const containers = { ...saved?.containers, ...newContainers };
     const metadata = { product, tracks, containers, attachmentVersions };
-    await writeAtomically(METADATA_FILE_NAME, serializeVersioned(METADATA_FORMAT, metadata));
+    const text = serializeVersioned(METADATA_FORMAT, metadata);
+    await writeFileAtomically(storage, getPath(METADATA_FILE_NAME), text);
   }
 
   async function deleteContainers(

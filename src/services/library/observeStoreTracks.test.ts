@@ -1,15 +1,9 @@
-import { buildAlbum, downloadProduct, launchMemberApp } from '@test/downloads';
+import { buildAlbum, downloadProduct, launchMemberApp, launchWithDownload } from '@test/downloads';
 import { buildArtist, buildAudioItem, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
 
 function getTrack({ libraryStore }, trackId = 'product-1-1') {
   return libraryStore.getState().tracksById.get(trackId);
-}
-
-async function launchWithDownload(options = {}) {
-  const app = await launchMemberApp(options);
-  await downloadProduct(app);
-  return app;
 }
 
 test('knows a purchase that is not downloaded, without listing it as a song', async () => {
@@ -20,7 +14,7 @@ test('knows a purchase that is not downloaded, without listing it as a song', as
 });
 
 test('lists downloads and device tracks together', async () => {
-  const { libraryStore } = await launchWithDownload({ audioItems: [buildAudioItem()] });
+  const { libraryStore } = await launchWithDownload('complete', { audioItems: [buildAudioItem()] });
 
   expect(libraryStore.getState().songs).toMatchObject([
     { source: 'device', availability: 'playable' },
@@ -44,14 +38,18 @@ test('a download uses its saved cover', async () => {
 });
 
 test('a downloaded video clip is playable, but not a song', async () => {
-  const app = await launchWithDownload({ products: [buildProduct({ type: 'videoClip' })] });
+  const app = await launchWithDownload('complete', {
+    products: [buildProduct({ type: 'videoClip' })],
+  });
 
   expect(getTrack(app).availability).toBe('playable');
   expect(app.libraryStore.getState().songs).toEqual([]);
 });
 
 test("a track has its artist's phonetic name", async () => {
-  const app = await launchWithDownload({ artists: [buildArtist({ phoneticName: 'しろさわ' })] });
+  const app = await launchWithDownload('complete', {
+    artists: [buildArtist({ phoneticName: 'しろさわ' })],
+  });
 
   expect(getTrack(await app.relaunch()).phoneticArtistName).toBe('しろさわ');
 });
@@ -76,7 +74,7 @@ test('signing in again unlocks a download', async () => {
 });
 
 test('a finished download replaces no other track', async () => {
-  const app = await launchWithDownload({
+  const app = await launchWithDownload('complete', {
     products: [buildProduct(), buildAlbum('album', 3)],
     audioItems: [buildAudioItem()],
   });
@@ -90,7 +88,9 @@ test('a finished download replaces no other track', async () => {
 });
 
 test('a new purchase leaves the list of songs untouched', async () => {
-  const app = await launchWithDownload({ products: [buildProduct(), buildAlbum('album', 3)] });
+  const app = await launchWithDownload('complete', {
+    products: [buildProduct(), buildAlbum('album', 3)],
+  });
   const newPurchase = app.server.data.products.pop();
   await app.purchasesService.refresh();
   const { songs } = app.libraryStore.getState();

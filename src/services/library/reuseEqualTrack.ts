@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'fast-deep-equal';
 
 import type { Track } from '@/core/library/track';
 import type { LibraryState } from '@/stores/libraryStore';
@@ -7,7 +7,7 @@ function isEqualTrack<Kind extends Track>(
   candidate: Track | undefined,
   track: Kind,
 ): candidate is Kind {
-  return isDeepEqual(candidate, track);
+  return isEqual(candidate, track);
 }
 
 /** Returns the library's object for an unchanged track: keys and rows are cached by identity. */

@@ -1,4 +1,5 @@
 import type { FileStorage } from '@/platform/fileStorage';
+import { writeFileAtomically } from '@/services/writeFileAtomically';
 
 /** Android's backup rules name this directory. */
 const DIRECTORY_PATH = 'lyrics';
@@ -14,13 +15,8 @@ export type AddedLyricsStorage = ReturnType<typeof createAddedLyricsStorage>;
 export function createAddedLyricsStorage(documentStorage: FileStorage) {
   return {
     readText: (trackId: string) => documentStorage.readText(getFilePath(trackId)),
+    saveText: (trackId: string, text: string) =>
+      writeFileAtomically(documentStorage, getFilePath(trackId), text),
     deleteText: (trackId: string) => documentStorage.deletePath(getFilePath(trackId)),
-
-    /** A write that fails leaves the previous file intact. */
-    async saveText(trackId: string, text: string): Promise<void> {
-      const temporaryPath = `${getFilePath(trackId)}.tmp`;
-      await documentStorage.writeFile(temporaryPath, text);
-      await documentStorage.moveFile(temporaryPath, getFilePath(trackId));
-    },
   };
 }

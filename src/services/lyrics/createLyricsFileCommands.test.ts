@@ -1,4 +1,5 @@
 import { flushPromises } from '@test/flushPromises';
+import { getSnackbarText } from '@test/getSnackbarText';
 import { addLyricsFile, buildExternalFile, launchWithLyrics, listLineTexts } from '@test/lyrics';
 
 test('shows an added file for a track without lyrics', async () => {
@@ -56,7 +57,7 @@ test.each([
 
   await addLyricsFile(app, contents);
 
-  expect(app.snackbarStore.getState().message.text).toMatch(expectedReason);
+  expect(getSnackbarText(app)).toMatch(expectedReason);
   expect(listLineTexts(await app.relaunch())).toEqual(['Existing']);
 });
 
@@ -67,7 +68,7 @@ test('keeps the previous file when the storage is full', async () => {
 
   await addLyricsFile(app, 'New');
 
-  expect(app.snackbarStore.getState().message.text).toMatch(/Free up some storage/);
+  expect(getSnackbarText(app)).toMatch(/Free up some storage/);
   expect(listLineTexts(await app.relaunch())).toEqual(['Existing']);
 });
 

@@ -1,4 +1,5 @@
-import { downloadProduct, launchMemberApp } from '@test/downloads';
+import { returnToApp } from '@test/appActions';
+import { launchWithDownload } from '@test/downloads';
 import { buildAudioItem, buildCatalogTracks, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
@@ -6,9 +7,9 @@ import {
   buildExternalFile,
   launchWithLyrics,
   listLineTexts,
-  playTrackIds,
   TWO_DEVICE_TRACKS,
 } from '@test/lyrics';
+import { playTracks } from '@test/playback';
 
 const TRACK_ID = 'product-1-1';
 
@@ -20,14 +21,8 @@ function buildPublishedLyrics(startMs = 1_000) {
   };
 }
 
-async function launchWithDownload(fixtures) {
-  const app = await launchMemberApp(fixtures);
-  await downloadProduct(app);
-  return app;
-}
-
 async function launchWithoutSavedLyrics() {
-  const app = await launchWithDownload(buildPublishedLyrics());
+  const app = await launchWithDownload('complete', buildPublishedLyrics());
   const { documents } = app.phone.disk;
   documents.delete([...documents.keys()].find((path) => path.includes('lyrics')));
   return app;
@@ -35,10 +30,10 @@ async function launchWithoutSavedLyrics() {
 
 describe('store track', () => {
   test('shows the copy saved with the download while offline', async () => {
-    const app = await launchWithDownload(buildPublishedLyrics());
+    const app = await launchWithDownload('complete', buildPublishedLyrics());
     app.platform.networkMonitor.setConnectionType('offline');
 
-    await playTrackIds(app, [TRACK_ID]);
+    await playTracks(app, [TRACK_ID]);
 
     expect(listLineTexts(app)).toEqual(['Five floors up']);
   });
@@ -46,7 +41,7 @@ describe('store track', () => {
   test('asks the server when no copy is saved', async () => {
     const app = await launchWithoutSavedLyrics();
 
-    await playTrackIds(app, [TRACK_ID]);
+    await playTracks(app, [TRACK_ID]);
 
     expect(listLineTexts(app)).toEqual(['Five floors up']);
   });
@@ -55,7 +50,7 @@ describe('store track', () => {
     const app = await launchWithoutSavedLyrics();
     app.platform.networkMonitor.setConnectionType('offline');
 
-    await playTrackIds(app, [TRACK_ID]);
+    await playTracks(app, [TRACK_ID]);
 
     expect(app.lyricsStore.getState()).toMatchObject({
       status: 'failed',
@@ -66,7 +61,7 @@ describe('store track', () => {
   test('repeats a failed request when the connection returns', async () => {
     const app = await launchWithoutSavedLyrics();
     app.platform.networkMonitor.setConnectionType('offline');
-    await playTrackIds(app, [TRACK_ID]);
+    await playTracks(app, [TRACK_ID]);
 
     app.platform.networkMonitor.setConnectionType('unmetered');
     await flushPromises();
@@ -75,37 +70,35 @@ describe('store track', () => {
   });
 
   test('knows offline that a download has no lyrics', async () => {
-    const app = await launchWithDownload({});
+    const app = await launchWithDownload();
     app.platform.networkMonitor.setConnectionType('offline');
 
-    await playTrackIds(app, [TRACK_ID]);
+    await playTracks(app, [TRACK_ID]);
 
     expect(app.lyricsStore.getState()).toMatchObject({ status: 'loaded', timeline: { lines: [] } });
   });
 
   test('shows lyrics that are published while the track plays', async () => {
-    const app = await launchWithDownload({});
-    await playTrackIds(app, [TRACK_ID]);
+    const app = await launchWithDownload();
+    await playTracks(app, [TRACK_ID]);
 
     Object.assign(app.server.data, buildPublishedLyrics());
-    app.platform.foregroundMonitor.setForeground(false);
-    app.platform.foregroundMonitor.setForeground(true);
-    await flushPromises();
+    await returnToApp(app);
 
     expect(listLineTexts(app)).toEqual(['Five floors up']);
   });
 
   test('treats lines that all start at zero as unsynced', async () => {
-    const app = await launchWithDownload(buildPublishedLyrics(0));
+    const app = await launchWithDownload('complete', buildPublishedLyrics(0));
 
-    await playTrackIds(app, [TRACK_ID]);
+    await playTracks(app, [TRACK_ID]);
 
     expect(app.lyricsStore.getState().timeline.isSynced).toBe(false);
   });
 
   test('loads the lyrics of a queue that is restored at launch', async () => {
-    const app = await launchWithDownload(buildPublishedLyrics());
-    await playTrackIds(app, [TRACK_ID]);
+    const app = await launchWithDownload('complete', buildPublishedLyrics());
+    await playTracks(app, [TRACK_ID]);
 
     expect(listLineTexts(await app.relaunch())).toEqual(['Five floors up']);
   });
@@ -121,7 +114,7 @@ describe('device track', () => {
     const siblingFile = buildExternalFile('[00:01.00]Sibling');
     app.platform.deviceLibrary.findSiblingLyricsFile.mockResolvedValue(siblingFile);
 
-    await playTrackIds(app, ['device:1']);
+    await playTracks(app, ['device:1']);
 
     expect(listLineTexts(app)).toEqual(['Sibling']);
   });
@@ -131,7 +124,7 @@ describe('device track', () => {
     const siblingFile = { ...buildExternalFile('a'), sizeBytes: 2_000_000 };
     app.platform.deviceLibrary.findSiblingLyricsFile.mockResolvedValue(siblingFile);
 
-    await playTrackIds(app, ['device:1']);
+    await playTracks(app, ['device:1']);
 
     expect(app.lyricsStore.getState().failureText).toMatch(/too large/);
   });
@@ -153,9 +146,9 @@ describe('track change', () => {
       ({ id }) => new Promise((resolve) => setTimeout(resolve, 300 / id, `Lyrics ${id}`)),
     );
 
-    await playTrackIds(app, ['device:1']);
-    await playTrackIds(app, ['device:2']);
-    await playTrackIds(app, ['device:3']);
+    await playTracks(app, ['device:1']);
+    await playTracks(app, ['device:2']);
+    await playTracks(app, ['device:3']);
     await jest.advanceTimersByTimeAsync(300);
 
     expect(listLineTexts(app)).toEqual(['Lyrics 3']);

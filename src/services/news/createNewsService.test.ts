@@ -1,13 +1,8 @@
 import { setConnectionType } from '@test/downloads';
 import { buildNewsItem } from '@test/factories';
 import { launchTestApp } from '@test/launchTestApp';
-import {
-  buildDailyNews,
-  buildFollowerOptions,
-  deliverSlowResponses,
-  NEWS_PAGE_SIZE,
-  startSlowRequest,
-} from '@test/news';
+import { buildDailyNews, buildFollowerOptions, NEWS_PAGE_SIZE } from '@test/news';
+import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
 
 const ITEM_COUNT = 2 * NEWS_PAGE_SIZE + 5;
 const ITEM_IDS = buildDailyNews(ITEM_COUNT).map(({ id }) => id);

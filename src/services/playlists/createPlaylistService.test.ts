@@ -1,8 +1,7 @@
-import { getPlayCount } from '@/stores/playHistoryStore';
 import { launchWithDownload } from '@test/downloads';
 import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
-import { createPlaylist, getPlaylists } from '@test/playlists';
+import { createPlaylist, getPlayCount, getPlaylists } from '@test/playlists';
 
 function buildTrackIds(count) {
   return Array.from({ length: count }, (_, index) => `device:${8_000_000_000_000_000 + index}`);
@@ -155,8 +154,7 @@ describe('play history', () => {
     recordPlay(secondLaunch, 'A');
     secondLaunch.finishReads();
 
-    const { playHistoryStore } = await secondLaunch.relaunch();
-    expect(getPlayCount(playHistoryStore.getState(), 'A')).toBe(2);
+    expect(getPlayCount(await secondLaunch.relaunch(), 'A')).toBe(2);
   });
 
   test('a corrupt bucket loses no count of another bucket', async () => {
@@ -165,9 +163,9 @@ describe('play history', () => {
     const [[bucketKey]] = await captureWrites(app, () => recordPlay(app, 'B'));
     app.phone.keyValueStorage.values.set(bucketKey, 'not JSON');
 
-    const state = (await app.relaunch()).playHistoryStore.getState();
+    const relaunchedApp = await app.relaunch();
 
-    expect([getPlayCount(state, 'A'), getPlayCount(state, 'B')]).toEqual([1, 0]);
+    expect([getPlayCount(relaunchedApp, 'A'), getPlayCount(relaunchedApp, 'B')]).toEqual([1, 0]);
   });
 });
 
@@ -220,5 +218,5 @@ test('signing out keeps playlists and play counts', async () => {
 
   const relaunchedApp = await app.relaunch();
   expect(getPlaylists(relaunchedApp)).toEqual({ Drive: ['product-1-1'] });
-  expect(getPlayCount(relaunchedApp.playHistoryStore.getState(), 'product-1-1')).toBe(1);
+  expect(getPlayCount(relaunchedApp, 'product-1-1')).toBe(1);
 });

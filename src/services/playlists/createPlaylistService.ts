@@ -1,4 +1,5 @@
-import { createEntries, removeEntries } from '@/core/playlists/entryEdits';
+import { createEntries } from '@/core/library/trackEntry';
+import { removeEntries } from '@/core/playlists/entryEdits';
 import type { ServiceContext } from '@/services/serviceContext';
 import { persistedPlayHistory } from '@/stores/playHistoryStore';
 import { persistedPlaylists } from '@/stores/playlistStore';

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
 export type StorageEntry = readonly [key: string, text: string];
 
-export interface ChunkedStorage {
+interface ChunkedStorage {
   listKeys(prefix: string): Promise<string[]>;
   /** Omits the keys that have no value. A missing chunk yields truncated text. */
   readEntries(keys: readonly string[]): Promise<StorageEntry[]>;

@@ -2,7 +2,6 @@ import { shallow } from 'zustand/shallow';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '@/core/async/coalesceCalls';
-import { createEventEmitter } from '@/core/async/createEventEmitter';
 import type { StoredFormat } from '@/core/storage/versionedJson';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
@@ -41,7 +40,7 @@ export function createPersistence(
   { onReadError, onWriteError }: ErrorHandlers,
 ) {
   const storage = createValueStorage(keyValueStorage);
-  const retryRequests = createEventEmitter<void>();
+  const saveFunctions = new Set<() => Promise<void>>();
 
   function saveOnChange<State>(
     store: StoreApi<State>,
@@ -51,14 +50,14 @@ export function createPersistence(
     // A queued save can run after `signal` aborted and the store was given to another member.
     let latestState = store.getState();
     const requestSave = coalesceCalls(() => saveState(latestState).catch(onWriteError));
-    const unsubscribeFromRetries = retryRequests.subscribe(requestSave);
-    const unsubscribeFromStore = store.subscribe((state) => {
+    saveFunctions.add(requestSave);
+    const unsubscribe = store.subscribe((state) => {
       latestState = state;
       void requestSave();
     });
     signal?.addEventListener('abort', () => {
-      unsubscribeFromRetries();
-      unsubscribeFromStore();
+      saveFunctions.delete(requestSave);
+      unsubscribe();
     });
   }
 
@@ -119,5 +118,10 @@ export function createPersistence(
     return true;
   }
 
-  return { persistFields, persistRecords, retryFailedSaves: () => retryRequests.emit() };
+  /** Writes nothing for a store whose state is saved. */
+  function retryFailedSaves(): void {
+    saveFunctions.forEach((requestSave) => void requestSave());
+  }
+
+  return { persistFields, persistRecords, retryFailedSaves };
 }

@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '@/platform/keyValueStorage';
 
 import { createChunkedStorage, type StorageEntry } from './createChunkedStorage';
 
-export interface ValueStorage {
+interface ValueStorage {
   listKeys(prefix: string): Promise<string[]>;
   /** Omits the keys whose value is missing or unreadable. */
   readValues<Value>(format: StoredFormat<Value>, keys: string[]): Promise<Map<string, Value>>;
