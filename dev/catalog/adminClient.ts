@@ -76,8 +76,6 @@ export function createAdminClient({ serverUrl, adminApiKey }: AdminClientOptions
       putResource(['members', memberId], member),
     putPurchase: (memberId: string, productId: string, purchase: Schemas['PurchaseInput']) =>
       putResource(['members', memberId, 'purchases', productId], purchase),
-    deletePurchase: (memberId: string, productId: string) =>
-      deleteResource(['members', memberId, 'purchases', productId]),
     putCarryOverRegistration: (memberId: string, deviceId: string) =>
       putResource(['members', memberId, 'carryover', deviceId]),
     deleteCarryOverRegistration: (memberId: string, deviceId: string) =>

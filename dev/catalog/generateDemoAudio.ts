@@ -7,7 +7,7 @@ import { DEMO_COMPOSITIONS } from './music/demoCompositions';
 import { encodeFlac, encodeMp3 } from './music/encodeAudio';
 import { renderComposition } from './music/renderComposition';
 
-/** The encoders run in worker threads, so one piece is rendered while another is encoded. */
+/** The encoders run in worker threads, so rendering and encoding overlap. */
 const CONCURRENCY = 2;
 
 async function writeFileAtomically(filePath: string, bytes: Uint8Array): Promise<void> {

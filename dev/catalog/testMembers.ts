@@ -1,10 +1,7 @@
+import type { Schemas } from './adminClient';
 import { getTimestampDaysAgo } from './relativeDates';
 
-export interface TestPurchase {
-  productId: string;
-  purchasedAt: string;
-  purchaseChannel: 'smartphone' | 'pc' | 'console' | 'featurePhone';
-}
+type TestPurchase = Schemas['PurchaseInput'] & { productId: string };
 
 export interface TestMember {
   memberId: string;

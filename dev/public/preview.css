@@ -21,6 +21,22 @@ body,
   user-select: none;
 }
 
+/* Metro's first build takes up to a minute. The delay hides this text in an ordinary launch. */
+#root:empty::before {
+  content: 'Building the preview…';
+  margin: auto;
+  font:
+    15px system-ui,
+    sans-serif;
+  animation: fade-in 300ms 2s backwards;
+}
+
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
+
 * {
   outline: none;
   scrollbar-width: none;

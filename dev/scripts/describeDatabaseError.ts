@@ -1,12 +1,14 @@
 const SETTING_HINT = 'Set DATABASE_URL in the environment or in .env (see .env.example).';
 
-const CREATE_USER_HINT = [
-  'To create a user for this project, run in "sudo mysql":',
-  "  CREATE USER 'otodana'@'127.0.0.1' IDENTIFIED BY 'otodana';",
-  "  GRANT ALL ON `otodana%`.* TO 'otodana'@'127.0.0.1';",
-  'Then add this line to .env:',
-  '  DATABASE_URL=mysql://otodana:otodana@127.0.0.1:3306/otodana?allowPublicKeyRetrieval=true',
-];
+function buildCreateUserHint(host: string): string[] {
+  return [
+    'To create a user for this project, run in "sudo mysql":',
+    "  CREATE USER 'otodana'@'127.0.0.1' IDENTIFIED BY 'otodana';",
+    "  GRANT ALL ON `otodana%`.* TO 'otodana'@'127.0.0.1';",
+    'Then add this line to .env:',
+    `  DATABASE_URL=mysql://otodana:otodana@${host}/otodana?allowPublicKeyRetrieval=true`,
+  ];
+}
 
 /** Returns the lines that say what failed and what to do. They never include the password. */
 export function describeDatabaseError(
@@ -29,13 +31,17 @@ export function describeDatabaseError(
       ];
     case 'ER_ACCESS_DENIED_NO_PASSWORD_ERROR':
       return [
-        `MySQL at ${host} accepts "${username}" only over its Unix socket (error 1698).`,
-        'That is the default for root in MariaDB and in the MySQL of Ubuntu.',
-        ...CREATE_USER_HINT,
+        `MySQL at ${host} refused "${username}" (error 1698): the user is unknown, or is limited`,
+        'to the Unix socket, as root is by default in MariaDB and in the MySQL of Ubuntu.',
+        ...buildCreateUserHint(host),
       ];
     case 'ER_ACCESS_DENIED_ERROR':
     case 'ER_DBACCESS_DENIED_ERROR':
-      return [`MySQL at ${host} refused: ${error.message}.`, SETTING_HINT, ...CREATE_USER_HINT];
+      return [
+        `MySQL at ${host} refused: ${error.message}.`,
+        SETTING_HINT,
+        ...buildCreateUserHint(host),
+      ];
     case 'PUBLIC_KEY_RETRIEVAL_NOT_ALLOWED':
       return [
         `MySQL at ${host} needs its public key to be retrieved for a password login without TLS.`,

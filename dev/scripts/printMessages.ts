@@ -5,7 +5,7 @@ export function printStartingMessage(): void {
   console.log('Starting Otodana. The first start also generates the demo music.');
 }
 
-export function printReadyMessage(signInLines: string[]): void {
+export function printReadyMessage(serverLines: string[]): void {
   const { previewUrl, serverUrl, storeUrl } = DEVELOPMENT_ENDPOINTS;
   const lines = [
     styleText('bold', `Open the preview at ${previewUrl} in a phone-sized window.`),
@@ -15,7 +15,7 @@ export function printReadyMessage(signInLines: string[]): void {
     `Server            ${serverUrl}`,
     'On a phone        "npm run android" or "npm run ios" in another terminal',
     '',
-    ...signInLines,
+    ...serverLines,
     '',
     'Ctrl-C stops everything.',
   ];

@@ -3,6 +3,8 @@ import { runProcess, type ProcessOptions } from './runProcess';
 
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
+  // settings.ts has loaded .env already.
+  EXPO_NO_DOTENV: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',

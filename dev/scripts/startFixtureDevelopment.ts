@@ -1,4 +1,5 @@
 import { generateDemoAudio } from '../catalog/generateDemoAudio';
+import { RESPONSE_MODES } from '../fixtures/createFixtureApi';
 import { createFixtureServer } from '../fixtures/createFixtureServer';
 import { startHttpServer } from './http';
 import { AUDIO_DIRECTORY } from './paths';
@@ -13,7 +14,11 @@ void runCommand(async () => {
 
   printStartingMessage();
   await Promise.all([startMetro(), startFixtureServer()]);
-  printReadyMessage(['The fixture server has one member and asks for no password.']);
+  printReadyMessage([
+    'The fixture server has one member and asks for no password.',
+    `To change its responses (${RESPONSE_MODES.join(', ')}):`,
+    `  curl -X PUT ${DEVELOPMENT_ENDPOINTS.serverUrl}/fixture/response-mode/slow`,
+  ]);
   await waitForTermination();
 });
 

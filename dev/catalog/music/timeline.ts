@@ -9,7 +9,7 @@ export interface PatternEvent extends TimeRange {
   symbol: string;
 }
 
-export const STEPS_PER_BAR = 8;
+const STEPS_PER_BAR = 8;
 const STEPS_PER_BEAT = 2;
 const REVERB_TAIL_MS = 2_500;
 
