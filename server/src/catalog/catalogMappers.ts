@@ -22,13 +22,13 @@ export function toRelease(config: Config, product: ProductRow): Release {
 export function toCatalogProduct(config: Config, product: ProductRow): CatalogProduct {
   const { themeSongCategory: category, themeSongTitle: title } = product;
   return {
-    ...toRelease(config, product),
     artistId: product.artistId,
     artistName: product.artistName,
     seedColor: product.seedColor ?? DEFAULT_SEED_COLOR,
     multiDeviceEligible: Boolean(product.multiDeviceEligible),
     carryOverEligible: Boolean(product.carryOverEligible),
     themeSong: category && title ? { category, title } : undefined,
+    ...toRelease(config, product),
   };
 }
 

@@ -37,7 +37,8 @@ export async function listTracks(
     .execute();
 
   const mediaByTrackId = groupBy(media, (row) => row.trackId);
-  return tracks.map((track) => ({ ...track, media: mediaByTrackId.get(track.id) ?? [] }));
+  // With the spread first, V8 gives each object its own hidden class, which slows every later read.
+  return tracks.map((track) => ({ media: mediaByTrackId.get(track.id) ?? [], ...track }));
 }
 
 export async function attachTracks<Product extends { id: string }>(

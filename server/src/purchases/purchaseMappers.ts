@@ -48,13 +48,13 @@ export function toProduct(
   }
 
   return {
-    ...toCatalogProduct(config, product),
     purchasedAt: product.purchasedAt.toISOString(),
     purchaseChannel: product.purchaseChannel,
-    multiDeviceEligible: isMultiDeviceEligible(eligibilityInput),
     downloadEligibility,
     trackIds: tracks.map((track) => track.id),
     downloadBytes: { hiRes: getDownloadBytes('hiRes'), k320: getDownloadBytes('k320') },
+    ...toCatalogProduct(config, product),
+    multiDeviceEligible: isMultiDeviceEligible(eligibilityInput),
   };
 }
 
