@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+/** A worker that renders screens holds about 2 GB. */
+const MAX_WORKER_COUNT = 4;
+
 const ESM_PACKAGES = [
   'react-native',
   '@react-native',
@@ -53,6 +58,8 @@ function createNodeProject(displayName, directoryPattern) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
   projects: [
     createNodeProject('logic', '(src|test)'),
