@@ -1,16 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, tapButton } from './steps/controls';
 import { startTileDrag } from './steps/startTileDrag';
 import { expect, test } from './support/fixtures';
 
 function getTiles(page: Page) {
-  return page.getByRole('button', {
-    name: /^(Purchases|Library|Playlists|Artist News|Carry-over|Settings),/,
-  });
+  return getButton(page, /^(Purchases|Library|Playlists|Artist News|Carry-over|Settings),/);
 }
 
 function getEditableTiles(page: Page) {
-  return page.getByRole('button', { name: /^Move / });
+  return getButton(page, /^Move /);
 }
 
 test('acceptance 10: a hidden and a moved tile keep their layout after a restart', async ({
@@ -20,15 +19,15 @@ test('acceptance 10: a hidden and a moved tile keep their layout after a restart
   device,
 }) => {
   await app.open();
-  await page.getByRole('button', { name: 'Edit menu' }).tap();
+  await tapButton(page, 'Edit menu');
 
-  await page.getByRole('button', { name: 'Hide Artist News' }).tap();
-  await expect(page.getByRole('button', { name: 'Show Artist News' })).toBeVisible();
+  await tapButton(page, 'Hide Artist News');
+  await expect(getButton(page, 'Show Artist News')).toBeVisible();
   await startTileDrag({ touch, device }, page.getByTestId('playlists-drag-handle'));
   await touch.moveTo(page.getByTestId('purchases-drag-handle'));
   await touch.release();
   await expect(getEditableTiles(page).first()).toContainText('Playlists');
-  await page.getByRole('button', { name: 'Done' }).tap();
+  await tapButton(page, 'Done');
   await app.restart();
 
   await expect(getTiles(page)).toHaveText([

@@ -5,6 +5,7 @@ import { ROOM_504 } from '../dev/catalog/music/compositions/room504';
 import { seedProduct } from '../dev/catalog/seedProduct';
 import type { TestMember } from '../dev/catalog/testMembers';
 import { AUDIO_DIRECTORY } from '../dev/scripts/paths';
+import { tapTab } from './steps/controls';
 import { test as baseTest, expect } from './support/fixtures';
 
 interface StorefrontFixtures {
@@ -175,6 +176,7 @@ test.describe('account pages', () => {
     await expect(page.getByRole('region', { name: 'Member' })).toContainText('Sora Endo');
     await app.open();
     await app.signIn(credentials);
+    await expectSignedInAs(page, 'Sora Endo');
   });
 
   test('refuse an email that is in use', async ({
@@ -201,8 +203,14 @@ test.describe('account pages', () => {
     await expect(page.getByText('Password changed')).toBeVisible();
     await app.open();
     await app.signIn({ email: shopper.email, password: 'second-password' });
+    await expectSignedInAs(page, shopper.displayName);
   });
 });
+
+async function expectSignedInAs(page, displayName) {
+  await tapTab(page, 'Settings');
+  await expect(page.getByText(displayName).filter({ visible: true })).toBeVisible();
+}
 
 async function submitNewAccount(page, { email, password }) {
   await page.getByLabel('Name').fill('Sora Endo');

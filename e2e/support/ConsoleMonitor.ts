@@ -24,9 +24,13 @@ export class ConsoleMonitor {
     });
   }
 
+  allowMessage(pattern: RegExp) {
+    this.expectedPatterns.push(pattern);
+  }
+
   /** Accepts the browser's own line for a response with `httpStatus` that the test provokes. */
   allowHttpError(httpStatus: number) {
-    this.expectedPatterns.push(new RegExp(`^Failed to load resource: .* status of ${httpStatus} `));
+    this.allowMessage(new RegExp(`^Failed to load resource: .* status of ${httpStatus} `));
   }
 
   getUnexpectedMessages() {

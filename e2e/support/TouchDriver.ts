@@ -12,9 +12,9 @@ interface Point {
 type Destination = Locator | { deltaX?: number; deltaY?: number };
 
 interface DragOptions {
-  /** How long the finger rests before it moves; a long press needs about 500. */
+  /** The delay after touchStart; a long press needs about 500. */
   holdMs?: number;
-  /** How long the finger rests before it lifts; 0 releases with velocity, as a fling. */
+  /** The delay before touchEnd; 0 releases with velocity, as a fling. */
   releaseDelayMs?: number;
 }
 

@@ -26,6 +26,8 @@ interface Fixtures {
   adminClient: AdminClient;
   /** Creates a member that no other test uses, by default with the demo member's purchases. */
   createMember(overrides?: Partial<TestMember>): Promise<TestMember>;
+  /** The result of `createMember()` without overrides. */
+  member: TestMember;
   /** Writes screenshots/<project>/<name>.png, and checks the label and size of each control. */
   captureScreen(name: string): Promise<void>;
 }
@@ -59,6 +61,8 @@ export const test = baseTest.extend<Fixtures>({
       await seedMember(adminClient, member);
       return member;
     }),
+
+  member: async ({ createMember }, use) => use(await createMember()),
 
   captureScreen: ({ page }, use, { project }) =>
     use(async (name) => {
