@@ -27,6 +27,12 @@ function clipToRange(part: Buffer, offset: number, range: ByteRange): Buffer {
   return part.subarray(Math.max(range.start - offset, 0), Math.max(range.end + 1 - offset, 0));
 }
 
+/** Node ends the process when a promise rejects before anything awaits it. */
+function deferRejection<Result>(promise: Promise<Result>): Promise<Result> {
+  promise.catch(() => undefined);
+  return promise;
+}
+
 /** Yields `range` of the container, reading and encrypting only the chunks that it overlaps. */
 export async function* streamContainerRange(
   file: FileHandle,
@@ -34,17 +40,22 @@ export async function* streamContainerRange(
   range: ByteRange,
 ): AsyncGenerator<Buffer> {
   yield clipToRange(container.header, 0, range);
+  if (range.end < HEADER_LENGTH) return;
 
-  const readBuffer = Buffer.allocUnsafe(container.chunkSize);
   const recordLength = container.chunkSize + TAG_LENGTH;
   const firstChunkIndex = Math.floor(Math.max(range.start - HEADER_LENGTH, 0) / recordLength);
-  let offset = HEADER_LENGTH + firstChunkIndex * recordLength;
+  const lastChunkIndex = Math.floor((range.end - HEADER_LENGTH) / recordLength);
+  const readBuffer = Buffer.allocUnsafe(container.chunkSize);
+  let pendingChunk = readChunk(file, container, firstChunkIndex, readBuffer);
 
-  for (let chunkIndex = firstChunkIndex; offset <= range.end; chunkIndex++) {
-    const chunk = await readChunk(file, container, chunkIndex, readBuffer);
-    for (const part of encryptRecord(container, chunkIndex, chunk)) {
-      yield clipToRange(part, offset, range);
-      offset += part.length;
+  for (let chunkIndex = firstChunkIndex; chunkIndex <= lastChunkIndex; chunkIndex++) {
+    const [ciphertext, tag] = encryptRecord(container, chunkIndex, await pendingChunk);
+    // readBuffer is free again, so the next read overlaps the write of this record.
+    if (chunkIndex < lastChunkIndex) {
+      pendingChunk = deferRejection(readChunk(file, container, chunkIndex + 1, readBuffer));
     }
+    const recordOffset = HEADER_LENGTH + chunkIndex * recordLength;
+    yield clipToRange(ciphertext, recordOffset, range);
+    yield clipToRange(tag, recordOffset + ciphertext.length, range);
   }
 }
