@@ -115,3 +115,20 @@ export async function switchMember(app: TestApp, memberId: string) {
   await app.signInService.signIn();
   await flushPromises();
 }
+
+/** Relaunches with a scan of the downloads that ends in `finishScan`. */
+export async function relaunchWithPendingScan(app: TestApp) {
+  const storage = app.platform.documentStorage;
+  let resumeScan = () => {};
+  const scanResumption = new Promise<void>((resolve) => (resumeScan = resolve));
+  const listDirectory = (path: string) => scanResumption.then(() => storage.listDirectory(path));
+
+  function finishScan() {
+    resumeScan();
+    return flushPromises();
+  }
+  return {
+    ...(await app.relaunch({ documentStorage: { ...storage, listDirectory } })),
+    finishScan,
+  };
+}

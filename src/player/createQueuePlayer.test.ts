@@ -1,3 +1,4 @@
+import { relaunchWithPendingScan } from '@test/downloads';
 import { flushPromises } from '@test/flushPromises';
 import {
   DEVICE_SONGS,
@@ -10,28 +11,16 @@ import {
 
 const SAVED_POSITION_MS = 9_000;
 
-/** Restores a queue of `trackIds` at a launch whose scan of the downloads ends in `finishScan`. */
-async function relaunchWithPendingScan(trackIds = ['album-1', 'device:1']) {
+async function restoreQueueDuringScan(trackIds = ['album-1', 'device:1']) {
   const firstLaunch = await launchWithDownloadedAlbum({ audioItems: DEVICE_SONGS });
   await playTracks(firstLaunch, trackIds);
   await firstLaunch.platform.audioPlayer.advancePlayback(SAVED_POSITION_MS);
-
-  const storage = firstLaunch.platform.documentStorage;
-  let resumeScan;
-  const scanResumption = new Promise((resolve) => (resumeScan = resolve));
-  const listDirectory = (path) => scanResumption.then(() => storage.listDirectory(path));
-  const app = await firstLaunch.relaunch({ documentStorage: { ...storage, listDirectory } });
-
-  function finishScan() {
-    resumeScan();
-    return flushPromises();
-  }
-  return { ...app, finishScan };
+  return relaunchWithPendingScan(firstLaunch);
 }
 
 describe('before the library has loaded', () => {
   test('Play resumes the restored track once it is found', async () => {
-    const app = await relaunchWithPendingScan();
+    const app = await restoreQueueDuringScan();
 
     await pressPlay(app);
     await app.finishScan();
@@ -41,7 +30,7 @@ describe('before the library has loaded', () => {
   });
 
   test('Play skips the restored track once it is known to be missing', async () => {
-    const app = await relaunchWithPendingScan();
+    const app = await restoreQueueDuringScan();
     await app.platform.documentStorage.deletePath('downloads');
 
     await pressPlay(app);
@@ -51,7 +40,7 @@ describe('before the library has loaded', () => {
   });
 
   test('Play does not wait for a track that is already known', async () => {
-    const app = await relaunchWithPendingScan(['device:1']);
+    const app = await restoreQueueDuringScan(['device:1']);
 
     await pressPlay(app);
 
@@ -59,7 +48,7 @@ describe('before the library has loaded', () => {
   });
 
   test('Pause cancels a Play that is waiting', async () => {
-    const app = await relaunchWithPendingScan();
+    const app = await restoreQueueDuringScan();
     await pressPlay(app);
 
     app.playbackController.pause();
@@ -82,7 +71,7 @@ describe('before the library has loaded', () => {
   });
 
   test('Next does not skip a download that is not scanned yet', async () => {
-    const app = await relaunchWithPendingScan(['device:1', 'album-1', 'device:2']);
+    const app = await restoreQueueDuringScan(['device:1', 'album-1', 'device:2']);
 
     app.playbackController.skipToNext();
     await app.finishScan();

@@ -6,6 +6,7 @@ import {
   listContainerPaths,
   listDownloadedTrackIds,
   refreshPurchases,
+  relaunchWithPendingScan,
   switchMember,
 } from '@test/downloads';
 import { buildProduct } from '@test/factories';
@@ -83,14 +84,7 @@ test('lists the downloads again, with no new task, when their member returns', a
 });
 
 test('lets the app start before the scan has finished', async () => {
-  const app = await launchWithDownload();
-  const { documentStorage } = app.platform;
-  const readText = (path) =>
-    path.startsWith('downloads/') ? new Promise(() => {}) : documentStorage.readText(path);
-
-  const { downloadStore } = await app.relaunch({
-    documentStorage: { ...documentStorage, readText },
-  });
+  const { downloadStore } = await relaunchWithPendingScan(await launchWithDownload());
 
   expect(downloadStore.getState().isLoaded).toBe(false);
 });

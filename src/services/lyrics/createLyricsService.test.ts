@@ -1,5 +1,5 @@
 import { returnToApp } from '@test/appActions';
-import { launchWithDownload } from '@test/downloads';
+import { launchWithDownload, relaunchWithPendingScan } from '@test/downloads';
 import { buildAudioItem, buildCatalogTracks, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
 import { launchTestApp } from '@test/launchTestApp';
@@ -94,6 +94,16 @@ describe('store track', () => {
     await playTracks(app, [TRACK_ID]);
 
     expect(app.lyricsStore.getState().timeline.isSynced).toBe(false);
+  });
+
+  test('reports no failure offline while the downloads are still being scanned', async () => {
+    const app = await launchWithDownload('complete', buildPublishedLyrics());
+    await playTracks(app, [TRACK_ID]);
+    app.phone.connectionType = 'offline';
+
+    const { lyricsStore } = await relaunchWithPendingScan(app);
+
+    expect(lyricsStore.getState().status).toBe('loading');
   });
 
   test('loads the lyrics of a queue that is restored at launch', async () => {

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { shallow } from 'zustand/shallow';
 
+import { hasLocalFile } from '@/core/library/track';
 import { buildLyricsTimeline, EMPTY_TIMELINE } from '@/core/lyrics/lyricsTimeline';
 import { parseLrcDocument } from '@/core/lyrics/parseLrcDocument';
 import type { DownloadService } from '@/services/downloads/createDownloadService';
@@ -41,7 +42,8 @@ export function createLyricsService(context: ServiceContext, downloadService: Do
       track?.source === 'store'
         ? downloadStore.getState().products.get(track.productId)
         : undefined;
-    return { trackId, track, download, isAwaitingLibrary: !track && !isLoaded };
+    const isAwaitingLibrary = !isLoaded && !(track && hasLocalFile(track));
+    return { trackId, track, download, isAwaitingLibrary };
   }
 
   async function readLyrics(): Promise<LoadResult> {
