@@ -10,6 +10,7 @@ import {
 } from '@/core/playlists/autoPlaylists';
 
 import { useServices } from './useServices';
+import { useValueWhileFocused } from './useValueWhileFocused';
 
 /** The time of mounting, or of the app's latest return to the foreground. */
 function useForegroundTime(): number {
@@ -27,8 +28,8 @@ function useForegroundTime(): number {
 
 export function useAutoPlaylistTracks(kind: AutoPlaylistKind): Track[] {
   const { libraryStore, playHistoryStore } = useServices();
-  const songs = useStore(libraryStore, (state) => state.songs);
-  const tracksById = useStore(libraryStore, (state) => state.tracksById);
+  const songs = useValueWhileFocused(useStore(libraryStore, (state) => state.songs));
+  const tracksById = useValueWhileFocused(useStore(libraryStore, (state) => state.tracksById));
   const history = useStore(playHistoryStore, (state) => state.history);
   const now = useForegroundTime();
 
