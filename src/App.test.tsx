@@ -16,7 +16,7 @@ test('applies the appearance setting to the system', async () => {
 describe('when the services fail to start', () => {
   async function renderFailedLaunch() {
     const app = await launchTestApp();
-    const ready = Promise.reject(new Error('secureStore is unavailable'));
+    const ready = Promise.reject(new Error('A service failed to start'));
     render(<App services={{ ...app, ready }} />);
     await actAndFlush();
     return app;

@@ -33,7 +33,7 @@ function AppContent({ services, initialNavigationState }: AppProps) {
   return (
     <FatalErrorView
       title="Otodana couldn't start"
-      message="Your saved data couldn't be read. If this keeps happening, restart your phone."
+      message="Your music and playlists are safe. If this keeps happening, restart your phone."
       onRetry={services.platform.restartApp}
     />
   );

@@ -1,8 +1,10 @@
+import { tapButton, tapTab } from '../steps/controls';
+import { waitForPurchases } from '../steps/preloadDownloads';
 import { expect, test } from '../support/fixtures';
 
 test('sign-in', async ({ app, page, createMember, endpoints, captureScreen }) => {
   await app.open();
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await tapTab(page, 'Settings');
   await captureScreen('settings-guest');
 
   const signInButton = page.getByRole('button', { name: 'Sign in', exact: true });
@@ -21,7 +23,7 @@ test('sign-in', async ({ app, page, createMember, endpoints, captureScreen }) =>
 test('settings', async ({ app, page, createMember, captureScreen }) => {
   await app.open();
   await app.signIn(await createMember());
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await tapTab(page, 'Settings');
   await captureScreen('settings');
 
   await page.getByRole('button', { name: 'Sign out' }).tap();
@@ -38,4 +40,29 @@ test('settings', async ({ app, page, createMember, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Font licence' }).tap();
   await captureScreen('settings-font-licence');
+});
+
+test('an expired session', async ({
+  app,
+  page,
+  createMember,
+  endpoints,
+  consoleMonitor,
+  captureScreen,
+}) => {
+  await app.open();
+  await app.signIn(await createMember());
+  await waitForPurchases(page);
+  await tapTab(page, 'Settings');
+
+  consoleMonitor.allowHttpError(401);
+  await page.route(`${endpoints.serverUrl}/{purchases,auth/token/refresh}`, (route) =>
+    route.fulfill({ status: 401 }),
+  );
+  await page.evaluate(() => preview.services.purchasesService.refresh());
+  await expect(page.getByRole('heading', { name: 'Sign in again' })).toBeVisible();
+  await captureScreen('sign-in-expired');
+
+  await tapButton(page, 'Close');
+  await captureScreen('settings-expired');
 });

@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test';
-
+import { tapButton, tapTab } from '../steps/controls';
 import { downloadProduct, getProductRow } from '../steps/downloadProduct';
 import { openHomeTile } from '../steps/openHomeTile';
+import { preloadDownloads } from '../steps/preloadDownloads';
 import { expect, test } from '../support/fixtures';
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 test('purchases and downloads in every state', async ({
   app,
@@ -47,10 +43,46 @@ test('purchases and downloads in every state', async ({
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Back');
   await captureScreen('purchases-offline');
-  await page.getByRole('tab', { name: 'Not downloaded' }).tap();
+  await tapTab(page, 'Not downloaded');
   await getProductRow(page, 'Room 504').hover();
   await page.mouse.wheel(0, 2_000);
   await captureScreen('purchases-unavailable');
+});
+
+test('deleting all downloads', async ({ app, page, createMember, captureScreen }) => {
+  await app.open();
+  await app.signIn(await createMember());
+  await preloadDownloads(page, ['cherry-fm', 'room-504']);
+  await page.route('**/purchases', async (route) => {
+    const response = await route.fetch({
+      headers: { authorization: route.request().headers().authorization ?? '' },
+    });
+    const purchases = await response.json();
+    const products = purchases.products.filter(({ id }: { id: string }) => id === 'cherry-fm');
+    await route.fulfill({ json: { ...purchases, products } });
+  });
+  await page.evaluate(() => preview.services.purchasesService.refresh());
+  await openHomeTile(page, 'Purchases');
+  await tapTab(page, 'Video');
+  await captureScreen('purchases-filter-empty');
+
+  await tapButton(page, 'Back');
+  await tapTab(page, 'Settings');
+  await tapButton(page, 'Delete all downloads');
+  await captureScreen('downloads-delete-all');
+  await tapButton(page, 'Delete');
+  await expect(page.getByRole('dialog', { name: 'Delete for good?' })).toBeVisible();
+  await captureScreen('downloads-delete-permanently');
+});
+
+test('member screens as a guest', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await openHomeTile(page, 'Purchases');
+  await captureScreen('purchases-guest');
+
+  await tapButton(page, 'Back');
+  await openHomeTile(page, 'Carry-over');
+  await captureScreen('carry-over-guest');
 });
 
 test('purchases that fail to load', async ({ app, page, createMember, captureScreen }) => {

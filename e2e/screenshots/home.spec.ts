@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { MEMBER_WITH_PURCHASES } from '../../dev/catalog/testMembers';
 import { followArtists } from '../steps/followArtists';
-import { startTileDrag } from '../steps/startTileDrag';
 import { openHomeTile } from '../steps/openHomeTile';
+import { preloadDownloads } from '../steps/preloadDownloads';
+import { startTileDrag } from '../steps/startTileDrag';
 import { expect, test } from '../support/fixtures';
 
 const FOLLOWED_ARTIST_IDS = [
@@ -27,17 +28,6 @@ const LONG_TEXTS = [
     artistName: '白沢凪と港町ストリングス・カルテット',
   },
 ];
-
-async function downloadPlayedProducts(page: Page) {
-  await expect(page.getByText('ready to download')).toBeVisible();
-  await page.evaluate(
-    (ids) => Promise.all(ids.map((id) => preview.services.downloadService.downloadProduct(id))),
-    PLAYED_PRODUCT_IDS,
-  );
-  await page.waitForFunction(
-    () => preview.services.transferStore.getState().transfersByProductId.size === 0,
-  );
-}
 
 function addListeningHistory(page: Page) {
   return page.evaluate((productIds) => {
@@ -72,7 +62,7 @@ test('home as a member', async ({ app, page, createMember, touch, device, captur
   await app.open({ musicPermission: 'granted' });
   await app.signIn(await createMember({ registeredDeviceIds: ['previous-phone'] }));
   await followArtists(page, FOLLOWED_ARTIST_IDS);
-  await downloadPlayedProducts(page);
+  await preloadDownloads(page, PLAYED_PRODUCT_IDS);
   await addListeningHistory(page);
   await page.evaluate(() => preview.services.snackbarStore.getState().dismissSnackbar());
   await captureScreen('home');
@@ -190,4 +180,9 @@ test('browse artists', async ({ app, page, createMember, captureScreen }) => {
   await page.getByRole('searchbox').fill('zither');
   await expect(page.getByText('No results for')).toBeVisible();
   await captureScreen('browse-artists-no-results');
+
+  await app.setSwitches({ connection: 'offline' });
+  await page.getByRole('searchbox').fill('nagi');
+  await expect(page.getByText("Couldn't load this")).toBeVisible();
+  await captureScreen('browse-artists-error');
 });

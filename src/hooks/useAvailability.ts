@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 
 import { indexById } from '@/core/collections/indexById';
 import { getAvailability, type Availability } from '@/core/downloads/downloadStatus';
+import { selectMayBeRegistered } from '@/stores/carryOverStore';
 
 import { useServices } from './useServices';
 
@@ -10,6 +11,6 @@ export function useAvailability(productId: string): Availability {
   const { carryOverStore, purchasesStore } = useServices();
   return getAvailability(
     useStore(purchasesStore, (state) => indexById(state.products).get(productId)),
-    useStore(carryOverStore, (state) => state.deviceRegistered),
+    useStore(carryOverStore, selectMayBeRegistered),
   );
 }

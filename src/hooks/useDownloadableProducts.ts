@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Product } from '@/api/types';
 import { countMissingTracks } from '@/core/downloads/downloadedFile';
 import { getAvailability } from '@/core/downloads/downloadStatus';
+import { selectMayBeRegistered } from '@/stores/carryOverStore';
 
 import { useServices } from './useServices';
 
@@ -11,7 +12,7 @@ import { useServices } from './useServices';
 export function useDownloadableProducts(): Product[] {
   const { carryOverStore, downloadStore, purchasesStore } = useServices();
   const purchases = useStore(purchasesStore, (state) => state.products);
-  const isDeviceRegistered = useStore(carryOverStore, (state) => state.deviceRegistered);
+  const mayBeRegistered = useStore(carryOverStore, selectMayBeRegistered);
 
   return useStore(
     downloadStore,
@@ -19,7 +20,7 @@ export function useDownloadableProducts(): Product[] {
       purchases.filter(
         (product) =>
           isLoaded &&
-          getAvailability(product, isDeviceRegistered) === 'downloadable' &&
+          getAvailability(product, mayBeRegistered) === 'downloadable' &&
           countMissingTracks(product, products.get(product.id)) > 0,
       ),
     ),

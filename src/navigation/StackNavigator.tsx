@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { BottomBarsInsetContext } from '@/components/ui/BottomBarsInsetContext';
 import { AlbumScreen } from '@/screens/album/AlbumScreen';
@@ -14,12 +15,13 @@ import { DownloadsScreen } from '@/screens/downloads/DownloadsScreen';
 import { EditPlaylistScreen } from '@/screens/editPlaylist/EditPlaylistScreen';
 import { LicencesScreen } from '@/screens/licences/LicencesScreen';
 import { NewsDetailScreen } from '@/screens/newsDetail/NewsDetailScreen';
-import { PlaylistScreen } from '@/screens/playlist/PlaylistScreen';
 import { AutoPlaylistScreen } from '@/screens/playlist/AutoPlaylistScreen';
+import { PlaylistScreen } from '@/screens/playlist/PlaylistScreen';
 import { PlaylistsScreen } from '@/screens/playlists/PlaylistsScreen';
 import { PurchasesScreen } from '@/screens/purchases/PurchasesScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { VideoScreen } from '@/screens/video/VideoScreen';
+import { motion } from '@/theme/effects';
 
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -30,21 +32,29 @@ const Stack = createNativeStackNavigator<StackParamList>();
 // A native modal presentation would cover the sheets and the snackbar on iOS.
 const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 
+const REDUCED_MOTION_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'fade',
+  animationDuration: motion.durationsMs.reducedMotionFade,
+};
+
 function ScreenLayout({ routeName, children }: { routeName: string; children: ReactNode }) {
   const { coveredHeight } = useBottomBarsLayout(routeName);
   return <BottomBarsInsetContext value={coveredHeight}>{children}</BottomBarsInsetContext>;
 }
 
 export function StackNavigator() {
+  const motionOptions = useReducedMotion() ? REDUCED_MOTION_OPTIONS : undefined;
+  const modalOptions = motionOptions ?? MODAL_OPTIONS;
+
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, ...motionOptions }}
       screenLayout={({ route, children }) => (
         <ScreenLayout routeName={route.name}>{children}</ScreenLayout>
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="SignIn" component={SignInScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="SignIn" component={SignInScreen} options={modalOptions} />
       <Stack.Screen name="Purchases" component={PurchasesScreen} />
       <Stack.Screen name="Downloads" component={DownloadsScreen} />
       <Stack.Screen name="CarryOver" component={CarryOverScreen} />
@@ -53,11 +63,11 @@ export function StackNavigator() {
       <Stack.Screen name="Playlists" component={PlaylistsScreen} />
       <Stack.Screen name="Playlist" component={PlaylistScreen} />
       <Stack.Screen name="AutoPlaylist" component={AutoPlaylistScreen} />
-      <Stack.Screen name="EditPlaylist" component={EditPlaylistScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="EditPlaylist" component={EditPlaylistScreen} options={modalOptions} />
       <Stack.Screen name="ArtistNews" component={ArtistNewsScreen} />
       <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />
       <Stack.Screen name="BrowseArtists" component={BrowseArtistsScreen} />
-      <Stack.Screen name="Video" component={VideoScreen} options={MODAL_OPTIONS} />
+      <Stack.Screen name="Video" component={VideoScreen} options={modalOptions} />
       <Stack.Screen name="Licences" component={LicencesScreen} />
     </Stack.Navigator>
   );

@@ -4,7 +4,7 @@ import { clampLuminance } from '@/core/color/luminance';
 import { darkColors, lightColors } from './colors';
 import type { Theme } from './themes';
 
-export interface GradientStops {
+interface GradientStops {
   colors: string[];
   locations: number[];
 }

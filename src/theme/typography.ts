@@ -8,6 +8,9 @@ export const fontFamilies = {
   extraBold: 'Figtree-ExtraBold',
 } as const;
 
+/** The default `maxFontSizeMultiplier`. It equals Android's largest scale; iOS goes up to 3.6. */
+export const MAX_FONT_SCALE = 2;
+
 /** The `maxFontSizeMultiplier` of text in bars and other fixed-height containers. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 

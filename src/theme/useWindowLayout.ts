@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { BAR_MAX_FONT_SCALE, MAX_FONT_SCALE } from './typography';
+
 const REGULAR_PHONE_MIN_WIDTH = 360;
 const TABLET_MIN_WIDTH = 768;
 // A phone in landscape is as wide as a tablet, but not as high.
@@ -12,7 +14,9 @@ export function useWindowLayout() {
   return {
     width,
     height,
-    fontScale,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    /** Texts that share a row at the default scale need a row each. */
+    hasLargeText: fontScale > BAR_MAX_FONT_SCALE,
     isLandscape: width > height,
     isNarrow: width < REGULAR_PHONE_MIN_WIDTH,
     isTablet,

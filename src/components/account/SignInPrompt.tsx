@@ -13,26 +13,37 @@ import { RoundedButton } from '@/components/ui/RoundedButton';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme/dimensions';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 const BENEFITS = [
-  { icon: ArrowDownToLine, text: 'Download what you bought, in Hi-Res' },
+  // The word joiner, U+2060, prevents a line break after the hyphen.
+  { icon: ArrowDownToLine, text: 'Download what you bought, in Hi-\u2060Res' },
   { icon: MicVocal, text: 'Sing along with synced lyrics' },
   { icon: Newspaper, text: 'Hear about new releases first' },
 ];
 const COMPACT_WINDOW_HEIGHT = 700;
 const COMPACT_COVER_SIZE = 72;
+/** Breaks each headline into two lines of similar length. */
+const HEADLINE_MAX_WIDTH = 222;
 
 export function SignInPrompt({ headline }: { headline: string }) {
   const { authStore, signInService, linkService } = useServices();
   const signInStatus = useStore(authStore, (state) => state.signInStatus);
-  const isCompact = useWindowLayout().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale, hasLargeText } = useWindowLayout();
+  const isCompact = height < COMPACT_WINDOW_HEIGHT || hasLargeText;
 
   return (
     <ScreenScrollView>
       <View style={styles.introduction}>
         <FannedCovers size={isCompact ? COMPACT_COVER_SIZE : undefined} />
-        <AppText role="heading" variant="headlineLarge" centered>
+        <AppText
+          role="heading"
+          variant="headlineLarge"
+          centered
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={{ maxWidth: HEADLINE_MAX_WIDTH * Math.min(fontScale, BAR_MAX_FONT_SCALE) }}
+        >
           {headline}
         </AppText>
         <View style={styles.benefits}>

@@ -4,6 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { spacing } from '@/theme/dimensions';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 interface CoverCardProps {
   coverUri: string | undefined;
@@ -23,14 +25,17 @@ export function CoverCard({
   role = 'button',
   onPress,
 }: CoverCardProps) {
+  const { hasLargeText } = useWindowLayout();
+  const width = hasLargeText ? coverSize * BAR_MAX_FONT_SCALE : coverSize;
+
   return (
     <PressableScale
       role={role}
       aria-label={`${title}, ${subtitle}`}
       onPress={onPress}
-      style={{ width: coverSize }}
+      style={{ width }}
     >
-      <Artwork uri={coverUri} size={coverSize} radius="medium" />
+      <Artwork uri={coverUri} size={width} radius="medium" />
       <AppText variant="labelLarge" numberOfLines={1} style={styles.title}>
         {title}
       </AppText>

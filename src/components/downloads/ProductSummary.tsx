@@ -8,6 +8,7 @@ import type { DownloadStatus } from '@/core/downloads/downloadStatus';
 import type { ProductDownload } from '@/hooks/useProductDownload';
 import type { ColorToken } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { FormatBadge } from './FormatBadge';
@@ -26,7 +27,7 @@ interface ProductSummaryProps {
 }
 
 function StatusLine({ download: { format, status }, texts }: ProductSummaryProps) {
-  const { fontScale } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   if (status.kind === 'ineligible') return <Badge label={INELIGIBLE_TEXT} />;
   return (
     <>
@@ -38,7 +39,7 @@ function StatusLine({ download: { format, status }, texts }: ProductSummaryProps
           variant="labelMedium"
           color={STATUS_COLORS[status.kind] ?? 'contentSecondary'}
           tabular
-          style={[styles.statusText, { flexBasis: MIN_STATUS_TEXT_WIDTH * fontScale }]}
+          style={[styles.statusText, { flexBasis: hasLargeText ? 'auto' : MIN_STATUS_TEXT_WIDTH }]}
         >
           {texts.statusText}
         </AppText>
@@ -53,7 +54,7 @@ export function ProductSummary({ download, texts }: ProductSummaryProps) {
   const isIneligible = status.kind === 'ineligible';
 
   return (
-    <View style={styles.summary}>
+    <View style={layoutStyles.summaryRow}>
       <Artwork uri={thumbnailUri} size={sizes.productCover} radius="medium" dimmed={isIneligible} />
       <View style={styles.texts}>
         <AppText
@@ -75,13 +76,6 @@ export function ProductSummary({ download, texts }: ProductSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing[12],
-  },
   texts: { flex: 1 },
   statusLine: {
     flexDirection: 'row',

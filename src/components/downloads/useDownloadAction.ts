@@ -1,4 +1,4 @@
-import { INELIGIBLE_TEXT } from '@/core/downloads/describeDownloadStatus';
+import { INELIGIBLE_TEXT, NO_LONGER_ELIGIBLE_TEXT } from '@/core/downloads/describeDownloadStatus';
 import type { DownloadStatus } from '@/core/downloads/downloadStatus';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
@@ -12,9 +12,15 @@ interface DownloadTarget {
 
 /** Returns the function that starts, cancels, retries or explains a download, as `status` requires. */
 export function useDownloadAction(target: DownloadTarget) {
-  const { platform, carryOverService, downloadService } = useServices();
+  const { platform, carryOverService, downloadService, purchasesStore } = useServices();
   const navigation = useAppNavigation();
   const showSnackbar = useShowSnackbar();
+
+  function explainIneligibility() {
+    const wasEligible = purchasesStore.getState().formerlyEligibleIds.includes(target.productId);
+    platform.haptics.trigger('medium');
+    showSnackbar({ kind: 'info', text: wasEligible ? NO_LONGER_ELIGIBLE_TEXT : INELIGIBLE_TEXT });
+  }
 
   return (status: DownloadStatus): void => {
     switch (status.kind) {
@@ -35,8 +41,7 @@ export function useDownloadAction(target: DownloadTarget) {
         navigation.navigate('CarryOver');
         break;
       case 'ineligible':
-        platform.haptics.trigger('medium');
-        showSnackbar({ kind: 'info', text: INELIGIBLE_TEXT });
+        explainIneligibility();
         break;
     }
   };

@@ -1,11 +1,10 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
 import { Artwork } from '@/components/ui/Artwork';
+import { BlurredBackdrop } from '@/components/ui/BlurredBackdrop';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { layoutStyles } from '@/theme/layoutStyles';
-
-const BLUR_RADIUS = 40;
 
 interface NewsArtworkProps {
   item: NewsItem;
@@ -24,11 +23,7 @@ export function NewsArtwork({
     <View aria-hidden style={[layoutStyles.centerChildren, styles.container, { height }]}>
       {imageThumbnailUrl ? (
         <>
-          <Image
-            source={{ uri: imageThumbnailUrl }}
-            blurRadius={BLUR_RADIUS}
-            style={styles.backdrop}
-          />
+          <BlurredBackdrop uri={imageThumbnailUrl} />
           <View style={[StyleSheet.absoluteFill, styles.scrim]} />
         </>
       ) : null}
@@ -39,7 +34,5 @@ export function NewsArtwork({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { overflow: 'hidden', backgroundColor: colors.accentContainer },
-  // A blur fades an image's edges, so they lie outside the container.
-  backdrop: { position: 'absolute', inset: -2 * BLUR_RADIUS },
   scrim: { backgroundColor: colors.scrim, opacity: 0.4 },
 }));

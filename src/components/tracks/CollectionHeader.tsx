@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { RoundedButton } from '@/components/ui/RoundedButton';
 import { sizes, spacing } from '@/theme/dimensions';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
-import { PlayAllButton, type ListPlaybackProps } from './PlayAllButton';
+import type { ListPlaybackProps } from './PlayAllButton';
+import { PlayAllRow } from './PlayAllRow';
 
 const MAX_TITLE_LINE_COUNT = 4;
 
@@ -30,7 +30,7 @@ export function CollectionHeader({
   onPlay,
   extraAction,
 }: CollectionHeaderProps) {
-  const hasLargeText = useWindowLayout().fontScale > BAR_MAX_FONT_SCALE;
+  const { hasLargeText } = useWindowLayout();
 
   return (
     <View style={styles.header}>
@@ -43,8 +43,7 @@ export function CollectionHeader({
           {children}
         </View>
       </View>
-      <View style={styles.actions}>
-        <PlayAllButton canPlay={canPlay} onPlay={onPlay} style={styles.button} />
+      <PlayAllRow canPlay={canPlay} onPlay={onPlay}>
         <RoundedButton
           label="Shuffle"
           icon={Shuffle}
@@ -54,7 +53,7 @@ export function CollectionHeader({
           style={styles.button}
         />
         {extraAction}
-      </View>
+      </PlayAllRow>
     </View>
   );
 }
@@ -70,6 +69,6 @@ const styles = StyleSheet.create({
   summaryRow: { flexDirection: 'row', alignItems: 'flex-end' },
   artwork: { width: sizes.detailCover, maxWidth: '45%' },
   texts: { flexGrow: 1, flexShrink: 1, gap: spacing[4] },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing[8] },
+
   button: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailTopAppBar } from '@/components/ui/DetailTopAppBar';
 import { Screen } from '@/components/ui/Screen';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { usePlatform } from '@/hooks/usePlatform';
 import { sizes } from '@/theme/dimensions';
 import { createDetailGradient } from '@/theme/gradients';
@@ -31,7 +31,6 @@ export function CollectionLayout<Item>({
   const { Gradient } = usePlatform().components;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const contentStyle = useListContentStyle();
   const scrollOffset = useSharedValue(0);
   const scrollingStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -Math.max(0, scrollOffset.get()) }],
@@ -51,10 +50,8 @@ export function CollectionLayout<Item>({
         scrollOffset={scrollOffset}
         fadeStartOffset={BAR_FADE_START_OFFSET}
       />
-      <FlashList
-        contentContainerStyle={contentStyle}
+      <ScreenList
         ListHeaderComponentStyle={{ paddingTop: insets.top + sizes.appBar }}
-        maintainVisibleContentPosition={{ disabled: true }}
         onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
         {...listProps}
       />

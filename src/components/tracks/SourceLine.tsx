@@ -4,6 +4,7 @@ import { FormatBadge } from '@/components/downloads/FormatBadge';
 import { Badge } from '@/components/ui/Badge';
 import { hasLocalFile, type Track } from '@/core/library/track';
 import { spacing } from '@/theme/dimensions';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { HighlightedText } from './HighlightedText';
 import { SourceIcon } from './SourceIcon';
@@ -23,22 +24,26 @@ function TrackBadge({ track }: { track: Track }) {
 
 /** The second line of a track or album: its source icon, `text` and badge. */
 export function SourceLine({ track, text, highlight }: SourceLineProps) {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <View style={styles.line}>
-      <SourceIcon source={track.source} />
-      <HighlightedText
-        text={text}
-        highlight={highlight}
-        variant="bodySmall"
-        color="contentSecondary"
-        style={styles.text}
-      />
+    <View style={[styles.line, hasLargeText && styles.wrapping]}>
+      <View style={[styles.line, styles.shrinking]}>
+        <SourceIcon source={track.source} />
+        <HighlightedText
+          text={text}
+          highlight={highlight}
+          variant="bodySmall"
+          color="contentSecondary"
+          style={styles.shrinking}
+        />
+      </View>
       <TrackBadge track={track} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing[6] },
-  text: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing[6] },
+  shrinking: { flexShrink: 1 },
+  wrapping: { flexWrap: 'wrap' },
 });

@@ -7,6 +7,7 @@ import { Artwork } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
 import type { Track } from '@/core/library/track';
 import { sizes, spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 import { HighlightedText } from './HighlightedText';
 import { SourceLine } from './SourceLine';
@@ -25,7 +26,7 @@ export function TrackSummary({ track, highlight, isCurrent = false }: TrackSumma
   const titleColor = isPlayable ? 'contentPrimary' : 'contentSecondary';
 
   return (
-    <View style={styles.summary}>
+    <View style={layoutStyles.summaryRow}>
       <Artwork uri={track?.thumbnailUri} size={sizes.trackCover} dimmed={!isPlayable} />
       <View style={styles.texts}>
         <HighlightedText
@@ -50,12 +51,5 @@ export function TrackSummary({ track, highlight, isCurrent = false }: TrackSumma
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing[12],
-  },
   texts: { flex: 1, gap: spacing[2] },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
-import type { TextVariant } from '@/theme/typography';
+import { MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -17,6 +17,7 @@ export function AppText({
   color = 'contentPrimary',
   tabular = false,
   centered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps) {
@@ -24,6 +25,7 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import type { TextVariant } from '@/theme/typography';
+import { MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { useSheetAwareInput, type ControlledInputProps } from './useSheetAwareInput';
@@ -31,6 +31,7 @@ export function InputBox({ textVariant, invalid, leading, trailing, ...props }: 
         cursorColor={colors.accentContent}
         selectionColor={colors.progressIndicator}
         keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

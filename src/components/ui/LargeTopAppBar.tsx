@@ -9,11 +9,8 @@ import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { AppText } from './AppText';
 
-const BAR_TEXT_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: BAR_MAX_FONT_SCALE,
-};
+/** The window width in which the longest title, unscaled, fits beside two actions. */
+const TITLE_FIT_WIDTH = 335;
 
 interface LargeTopAppBarProps {
   title: string;
@@ -24,19 +21,24 @@ interface LargeTopAppBarProps {
 
 export function LargeTopAppBar({ title, caption, actions }: LargeTopAppBarProps) {
   const insets = useSafeAreaInsets();
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, width } = useWindowLayout();
   const titleVariant = isNarrow ? 'headlineSmall' : 'headlineLarge';
+  const titleMaxFontScale = Math.min(Math.max(1, width / TITLE_FIT_WIDTH), BAR_MAX_FONT_SCALE);
   const minHeight = caption ? sizes.appBar + spacing[16] : sizes.appBar;
 
   return (
     <View style={[layoutStyles.contentColumn, styles.bar, { minHeight, marginTop: insets.top }]}>
       <View style={styles.titles}>
         {caption ? (
-          <AppText variant="labelMedium" color="contentSecondary" {...BAR_TEXT_PROPS}>
+          <AppText
+            variant="labelMedium"
+            color="contentSecondary"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
             {caption}
           </AppText>
         ) : null}
-        <AppText role="heading" variant={titleVariant} {...BAR_TEXT_PROPS}>
+        <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={titleMaxFontScale}>
           {title}
         </AppText>
       </View>

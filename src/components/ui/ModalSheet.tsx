@@ -30,6 +30,8 @@ function DialogView(props: ViewProps) {
   return (
     <View
       role="dialog"
+      // iOS would flatten the view, and lose `onAccessibilityEscape`.
+      collapsable={false}
       aria-hidden={isClosing}
       pointerEvents={isClosing ? 'none' : 'auto'}
       {...props}

@@ -43,6 +43,7 @@ export function PhoneSheet({ onClose, heightRatio, children }: SheetLayoutProps)
       enableDynamicSizing={fitsContent}
       // In a fixed-height sheet, vertical gestures on the content belong to the caller's list.
       enableContentPanningGesture={fitsContent}
+      style={{ marginLeft: insets.left, marginRight: insets.right }}
       backgroundComponent={SheetBackground}
       backgroundStyle={styles.background}
       handleComponent={SheetHandle}

@@ -5,6 +5,9 @@ import { createThemedStyles } from '@/theme/createThemedStyles';
 import { sizes, spacing } from '@/theme/dimensions';
 import { motion } from '@/theme/effects';
 
+/** Without a delay, the row under the finger flashes at the start of every scroll. */
+const HIGHLIGHT_DELAY_MS = 80;
+
 interface PressableRowProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
@@ -41,6 +44,7 @@ export function PressableRow({
       ) : null}
       <Pressable
         role="button"
+        unstable_pressDelay={HIGHLIGHT_DELAY_MS}
         delayLongPress={motion.durationsMs.longPress}
         {...pressableProps}
         onPressIn={() => setIsPressed(true)}

@@ -1,11 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
+import { useServices } from '@/hooks/useServices';
+import { selectIsPlayerOpen } from '@/stores/playerViewStore';
 import type { ColorToken } from '@/theme/colors';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { useTheme } from '@/theme/useTheme';
+
+import { ScreenVisibilityContext } from './ScreenVisibilityContext';
+import { ThemedStatusBar } from './ThemedStatusBar';
 
 interface ScreenProps extends ViewProps {
   backgroundColor?: ColorToken;
@@ -23,19 +29,21 @@ export function Screen({
   style,
   ...viewProps
 }: ScreenProps) {
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const themeStatusBarStyle = colorScheme === 'dark' ? 'light-content' : 'dark-content';
+  const isPlayerOpen = useStore(useServices().playerViewStore, selectIsPlayerOpen);
 
   return (
     <View style={[layoutStyles.fill, { backgroundColor: colors[backgroundColor] }]}>
-      {isFocused && <StatusBar animated barStyle={statusBarStyle ?? themeStatusBarStyle} />}
+      {isFocused && <ThemedStatusBar barStyle={statusBarStyle} />}
       {background ? <View style={StyleSheet.absoluteFill}>{background}</View> : null}
-      <View
-        {...viewProps}
-        style={[layoutStyles.fill, { marginLeft: insets.left, marginRight: insets.right }, style]}
-      />
+      <ScreenVisibilityContext value={isFocused && !isPlayerOpen}>
+        <View
+          {...viewProps}
+          style={[layoutStyles.fill, { marginLeft: insets.left, marginRight: insets.right }, style]}
+        />
+      </ScreenVisibilityContext>
     </View>
   );
 }

@@ -1,12 +1,21 @@
+import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
 import { useListContentStyle } from './useListContentStyle';
 
-export function ScreenScrollView({ contentContainerStyle, ...scrollViewProps }: ScrollViewProps) {
+interface ScreenScrollViewProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScreenScrollViewProps) {
   const listContentStyle = useListContentStyle();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       {...scrollViewProps}
       contentContainerStyle={[listContentStyle, contentContainerStyle]}
     />

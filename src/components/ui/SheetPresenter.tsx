@@ -4,15 +4,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
-import {
-  use,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +13,7 @@ import { motion } from '@/theme/effects';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useTheme } from '@/theme/useTheme';
 
+import { SheetContainer } from './SheetContainer';
 import { SheetPhaseProvider, type SheetPhaseHandle } from './SheetPhaseProvider';
 import { OpenSheetCountContext } from './SheetProvider';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
@@ -39,15 +33,6 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
       accessibilityHint="Closes the sheet"
       style={{ backgroundColor: colors.scrim }}
     />
-  );
-}
-
-/** Keeps VoiceOver from reaching the screen behind the sheet. */
-function ModalContainer({ children }: PropsWithChildren) {
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
   );
 }
 
@@ -108,7 +93,7 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
       accessibilityRole={null}
       accessibilityLabel={null}
       backdropComponent={SheetBackdrop}
-      containerComponent={ModalContainer}
+      containerComponent={SheetContainer}
       onChange={handleSnap}
       onDismiss={handleDismiss}
       {...sheetProps}

@@ -1,13 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   FadeOut,
+  ReduceMotion,
   useAnimatedStyle,
-  useSharedValue,
-  withTiming,
+  useReducedMotion,
 } from 'react-native-reanimated';
 
 import { sizes } from '@/theme/dimensions';
@@ -15,10 +14,11 @@ import { motion } from '@/theme/effects';
 
 import type { LabeledAction } from './LabeledAction';
 import { MessageBar } from './MessageBar';
+import { useEnterProgress } from './useEnterProgress';
 
 const ICONS_BY_KIND = { info: Info, success: Check, error: CircleAlert };
-const ENTER_DISTANCE = 10;
-const EXIT_ANIMATION = FadeOut.duration(motion.durationsMs.snackbar);
+const DEFAULT_MOTION = { durationMs: motion.durationsMs.snackbar, enterDistance: 10 };
+const REDUCED_MOTION = { durationMs: motion.durationsMs.reducedMotionFade, enterDistance: 0 };
 
 interface SnackbarProps {
   message: string;
@@ -27,17 +27,16 @@ interface SnackbarProps {
 }
 
 export function Snackbar({ message, kind, action }: SnackbarProps) {
-  const enterProgress = useSharedValue(0);
-  useEffect(() => {
-    enterProgress.set(withTiming(1, { duration: motion.durationsMs.snackbar }));
-  }, [enterProgress]);
+  const { durationMs, enterDistance } = useReducedMotion() ? REDUCED_MOTION : DEFAULT_MOTION;
+  const enterProgress = useEnterProgress(durationMs);
+  const exitAnimation = FadeOut.duration(durationMs).reduceMotion(ReduceMotion.Never);
   const enterStyle = useAnimatedStyle(() => ({
     opacity: enterProgress.get(),
-    transform: [{ translateY: (1 - enterProgress.get()) * ENTER_DISTANCE }],
+    transform: [{ translateY: (1 - enterProgress.get()) * enterDistance }],
   }));
 
   return (
-    <Animated.View exiting={EXIT_ANIMATION} style={styles.snackbar}>
+    <Animated.View exiting={exitAnimation} style={styles.snackbar}>
       <Animated.View style={enterStyle}>
         <MessageBar
           message={message}

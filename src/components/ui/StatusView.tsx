@@ -10,7 +10,7 @@ import type { LabeledAction } from './LabeledAction';
 import { RecordSleeve } from './RecordSleeve';
 import { RoundedButton } from './RoundedButton';
 
-/** In a lower window, the illustration would push the button out of view. */
+/** In a lower window, or with large text, the illustration would push the button out of view. */
 const ILLUSTRATION_MIN_WINDOW_HEIGHT = 660;
 
 interface StatusViewProps {
@@ -23,7 +23,8 @@ interface StatusViewProps {
 
 /** Does not scroll: render it as a list's empty component or inside `ScreenScrollView`. */
 export function StatusView({ icon, title, message, action, kind = 'empty' }: StatusViewProps) {
-  const hasIllustration = useWindowLayout().height >= ILLUSTRATION_MIN_WINDOW_HEIGHT;
+  const { height, hasLargeText } = useWindowLayout();
+  const hasIllustration = height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && !hasLargeText;
   return (
     <View style={[layoutStyles.centerChildren, styles.container]}>
       {hasIllustration && (

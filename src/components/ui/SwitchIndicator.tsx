@@ -9,7 +9,7 @@ import Animated, {
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { useTheme } from '@/theme/useTheme';
 
-export const SWITCH_SIZE = { width: 50, height: 30 };
+const SWITCH_SIZE = { width: 50, height: 30 };
 const THUMB_SIZE = 24;
 const OFF_THUMB_SCALE = 0.7;
 const THUMB_TRAVEL = SWITCH_SIZE.width - SWITCH_SIZE.height;

@@ -28,6 +28,7 @@ export function TabletDialog({ onClose, heightRatio, children }: SheetLayoutProp
       <View style={[layoutStyles.centerChildren, styles.container]}>
         <Pressable
           aria-hidden
+          accessible={false}
           tabIndex={-1}
           onPress={() => onClose()}
           style={StyleSheet.absoluteFill}

@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
 import { usePlatform } from '@/hooks/usePlatform';
 
-/** Has the screen reader speak `message` when it changes. iOS does not support `aria-live`. */
+import { ScreenVisibilityContext } from './ScreenVisibilityContext';
+
+/** Has the screen reader speak `message` when it appears. iOS does not support `aria-live`. */
 export function useAnnouncement(message: string | undefined): void {
   const { announceToScreenReader } = usePlatform();
+  const isVisible = use(ScreenVisibilityContext);
   useEffect(() => {
-    if (message) announceToScreenReader(message);
-  }, [announceToScreenReader, message]);
+    if (message && isVisible) announceToScreenReader(message);
+  }, [announceToScreenReader, message, isVisible]);
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import {
   cancelAnimation,
   useReducedMotion,
@@ -8,19 +8,25 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-/** Alternates between 0 and 1, taking `durationMs` each way. Stays 0 with reduced motion. */
+import { ScreenVisibilityContext } from './ScreenVisibilityContext';
+
+/**
+ * Alternates between 0 and 1, taking `durationMs` each way. Stays 0 with reduced motion and on a
+ * covered screen.
+ */
 export function useOscillation(durationMs: number, enabled = true): SharedValue<number> {
   const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
+  const isRunning = use(ScreenVisibilityContext) && enabled && !isMotionReduced;
 
   useEffect(() => {
-    if (!enabled || isMotionReduced) return;
+    if (!isRunning) return;
     progress.set(withRepeat(withTiming(1, { duration: durationMs }), -1, true));
     return () => {
       cancelAnimation(progress);
       progress.set(0);
     };
-  }, [durationMs, enabled, isMotionReduced, progress]);
+  }, [durationMs, isRunning, progress]);
 
   return progress;
 }

@@ -1,8 +1,9 @@
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FollowButton } from '@/components/artists/FollowButton';
-import { PlayAllButton, type ListPlaybackProps } from '@/components/tracks/PlayAllButton';
+import type { ListPlaybackProps } from '@/components/tracks/PlayAllButton';
+import { PlayAllRow } from '@/components/tracks/PlayAllRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/theme/dimensions';
 
@@ -13,8 +14,7 @@ interface ArtistButtonsProps extends ListPlaybackProps {
 
 export function ArtistButtons({ artistId, canPlay, onPlay }: ArtistButtonsProps) {
   return (
-    <View style={styles.buttons}>
-      <PlayAllButton canPlay={canPlay} onPlay={onPlay} style={styles.button} />
+    <PlayAllRow canPlay={canPlay} onPlay={onPlay} style={styles.row}>
       {artistId ? <FollowButton artistId={artistId} size="medium" style={styles.button} /> : null}
       <IconButton
         label="Shuffle"
@@ -25,16 +25,12 @@ export function ArtistButtons({ artistId, canPlay, onPlay }: ArtistButtonsProps)
         disabled={!canPlay}
         onPress={() => onPlay({ shuffle: true })}
       />
-    </View>
+    </PlayAllRow>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing[8],
+  row: {
     paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing[4],
   },

@@ -1,7 +1,8 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { BlurredBackdrop } from '@/components/ui/BlurredBackdrop';
 import { Icon } from '@/components/ui/Icon';
 import { applyOpacity } from '@/core/color/hexColor';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -10,7 +11,6 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
-const COVER_BLUR_RADIUS = 40;
 const FALLBACK_ICON_SIZE = 72;
 const STATUS_BAR_SCRIM_HEIGHT = 96;
 const FADE_HEIGHT_ABOVE_NAME = 84;
@@ -33,9 +33,7 @@ export function ArtistHero({ name, summary, height, imageUri, coverUri }: Artist
     <View style={[styles.hero, { height, backgroundColor: colors.accentContainer }]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, layoutStyles.centerChildren]}>
         <Icon icon={MicVocal} size={FALLBACK_ICON_SIZE} color="accentContent" />
-        {coverUri ? (
-          <Image source={{ uri: coverUri }} blurRadius={COVER_BLUR_RADIUS} style={styles.cover} />
-        ) : null}
+        {coverUri ? <BlurredBackdrop uri={coverUri} /> : null}
         {imageUri ? <CachedImage uri={imageUri} style={StyleSheet.absoluteFill} /> : null}
         <Gradient
           colors={[colors.scrim, applyOpacity(colors.videoBackground, 0)]}
@@ -74,8 +72,6 @@ export function ArtistHero({ name, summary, height, imageUri, coverUri }: Artist
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', overflow: 'hidden' },
-  // A blur fades an image's edges, so they lie outside the hero.
-  cover: { position: 'absolute', inset: -2 * COVER_BLUR_RADIUS },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: STATUS_BAR_SCRIM_HEIGHT },
   fade: { paddingTop: FADE_HEIGHT_ABOVE_NAME },
   texts: {

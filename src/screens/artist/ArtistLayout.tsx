@@ -1,14 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { BackButton } from '@/components/ui/BackButton';
 import { DetailTopAppBar } from '@/components/ui/DetailTopAppBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 /** The height of the hero that is still visible when the bar starts to fade in, and half-way. */
@@ -28,7 +28,6 @@ export function ArtistLayout<Item>({
   ...listProps
 }: ArtistLayoutProps<Item>) {
   const { isTablet } = useWindowLayout();
-  const { paddingBottom, flexGrow } = useListContentStyle();
   const scrollOffset = useSharedValue(0);
   const [isOverHero, setIsOverHero] = useState(true);
   const buttonVariant = isOverHero ? 'scrim' : undefined;
@@ -51,12 +50,11 @@ export function ArtistLayout<Item>({
           )
         }
       />
-      <FlashList
-        {...listProps}
-        contentContainerStyle={{ paddingBottom, flexGrow }}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={handleScroll}
-      />
+      <ScreenList {...listProps} contentContainerStyle={styles.content} onScroll={handleScroll} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { maxWidth: '100%' },
+});

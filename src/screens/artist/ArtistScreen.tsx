@@ -115,6 +115,7 @@ export function ArtistScreen({ route: { params } }: ScreenProps<'Artist'>) {
   return (
     <>
       <ArtistLayout
+        key={name}
         name={name}
         heroHeight={heroHeight}
         onShare={storeArtist && (() => linkService.shareLink(name, storeArtist.storeUrl))}

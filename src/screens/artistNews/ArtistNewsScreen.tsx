@@ -32,7 +32,7 @@ export function ArtistNewsScreen({ navigation }: ScreenProps<'ArtistNews'>) {
     <Screen>
       <TopAppBar title="Artist News" actions={followsAnyArtist && browseButton} />
       <MemberContent
-        signInHeadline="Sign in to follow your favourite artists"
+        signInHeadline="Sign in to follow your artists"
         store={newsStore}
         skeleton={<NewsSkeleton />}
         onRetry={refreshFeed}

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
 import { NewsArtwork } from '@/components/news/NewsArtwork';
-import { NewsKindLabel } from '@/components/news/NewsKindLabel';
+import { NewsCardTexts } from '@/components/news/NewsCardTexts';
 import { describeNewsItem } from '@/components/news/newsLabels';
 import { NewsLinkButton } from '@/components/news/NewsLinkButton';
 import { useOpenNewsItem } from '@/components/news/useOpenNewsItem';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { formatCalendarDate } from '@/core/news/calendarDate';
@@ -24,7 +23,13 @@ export function FeaturedNewsCard({ item }: { item: NewsItem }) {
 
   return (
     <Card variant="group" style={styles.card}>
-      <PressableScale aria-hidden focusable={false} pressedScale={1} onPress={openItem}>
+      <PressableScale
+        aria-hidden
+        accessible={false}
+        focusable={false}
+        pressedScale={1}
+        onPress={openItem}
+      >
         <NewsArtwork item={item} coverSize={COVER_SIZE} height={ARTWORK_HEIGHT} />
       </PressableScale>
       <View style={styles.footer}>
@@ -33,13 +38,7 @@ export function FeaturedNewsCard({ item }: { item: NewsItem }) {
           onPress={openItem}
           style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
         >
-          <NewsKindLabel kind={item.kind} dateText={formatCalendarDate(item.date)} />
-          <AppText variant="titleLarge" numberOfLines={2} style={styles.title}>
-            {item.title}
-          </AppText>
-          <AppText variant="bodySmall" color="contentSecondary" numberOfLines={1}>
-            {item.artistName}
-          </AppText>
+          <NewsCardTexts item={item} dateText={formatCalendarDate(item.date)} size="large" />
         </PressableScale>
         <NewsLinkButton item={item} emphasis="secondary" />
       </View>
@@ -62,5 +61,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing[14],
   },
   texts: { flexGrow: 1, flexShrink: 1 },
-  title: { marginTop: spacing[4] },
 });

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { NewsItem } from '@/api/types';
 import { SavedListBanner } from '@/components/account/SavedListBanner';
 import { NewsListItem } from '@/components/news/NewsListItem';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
 import { useNewsFeed } from '@/hooks/useNewsFeed';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useServices } from '@/hooks/useServices';
@@ -36,7 +36,6 @@ export function NewsFeed({ onRefresh }: { onRefresh: () => Promise<unknown> }) {
   const { newsService, newsStore } = useServices();
   const items = useNewsFeed();
   const refreshControl = usePullToRefresh(onRefresh);
-  const contentStyle = useListContentStyle();
   useMarkSeenWhileVisible(items);
 
   function handleEndReached() {
@@ -59,7 +58,7 @@ export function NewsFeed({ onRefresh }: { onRefresh: () => Promise<unknown> }) {
     );
   }
   return (
-    <FlashList
+    <ScreenList
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={(_item, index) => (index === 0 ? 'card' : 'row')}
@@ -67,9 +66,7 @@ export function NewsFeed({ onRefresh }: { onRefresh: () => Promise<unknown> }) {
       ListHeaderComponent={header}
       ListFooterComponent={NextPageFooter}
       onEndReached={handleEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 
 import type { Artist } from '@/api/types';
 import { getArtistThumbnailUri } from '@/components/artists/getArtistThumbnailUri';
 import { StoreArtistListItem } from '@/components/artists/StoreArtistListItem';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
 
 /** A string is a section title. */
 type Row = string | Artist;
@@ -16,7 +16,6 @@ interface StoreArtistListProps {
 }
 
 export function StoreArtistList({ sections, highlight }: StoreArtistListProps) {
-  const contentStyle = useListContentStyle();
   const rows = sections.flatMap<Row>(({ title, artists }) =>
     artists.length > 0 ? [title, ...artists] : [],
   );
@@ -34,15 +33,11 @@ export function StoreArtistList({ sections, highlight }: StoreArtistListProps) {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? `section:${row}` : row.id)}
       getItemType={(row) => typeof row}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyle}
     />
   );
 }

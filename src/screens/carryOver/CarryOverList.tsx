@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useEffect, useRef } from 'react';
@@ -9,9 +9,9 @@ import { SavedListBanner } from '@/components/account/SavedListBanner';
 import { ProductListItem } from '@/components/downloads/ProductListItem';
 import type { ProductTexts } from '@/components/downloads/productTexts';
 import { useProductMenu } from '@/components/downloads/useProductMenu';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusView } from '@/components/ui/StatusView';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
 import { describeDownloadStatus } from '@/core/downloads/describeDownloadStatus';
 import { formatCount } from '@/core/format/formatCount';
 import type { ProductDownload } from '@/hooks/useProductDownload';
@@ -39,7 +39,6 @@ export function CarryOverList() {
   const { carryOverStore } = useServices();
   const { products, deviceRegistered } = useStore(carryOverStore);
   const refreshControl = usePullToRefresh(useRefreshPurchases());
-  const contentStyle = useListContentStyle();
   const { openMenu, menu } = useProductMenu();
   const { status, requestRegistration, sheet } = useRegistration();
   const listRef = useRef<FlashListRef<Product>>(null);
@@ -64,7 +63,7 @@ export function CarryOverList() {
 
   return (
     <>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={products}
         keyExtractor={(product) => product.id}
@@ -84,9 +83,7 @@ export function CarryOverList() {
             message="Eligible songs bought on a feature phone since November 2005 show up here."
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
       />
       {menu}
       {sheet}

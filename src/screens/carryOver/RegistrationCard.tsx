@@ -7,7 +7,9 @@ import { InlineBanner } from '@/components/ui/InlineBanner';
 import { RoundedButton } from '@/components/ui/RoundedButton';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { RegistrationSlots } from './RegistrationSlots';
 import type { RegistrationStatus } from './useRegistration';
@@ -20,12 +22,13 @@ interface RegistrationCardProps {
 export function RegistrationCard({ status, onRegisterPress }: RegistrationCardProps) {
   const { carryOverStore, linkService } = useServices();
   const { usedSlotCount, slotLimit, deviceRegistered } = useStore(carryOverStore);
+  const { hasLargeText } = useWindowLayout();
   const isAtLimit = !deviceRegistered && usedSlotCount >= slotLimit;
 
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
-        <View style={styles.titles}>
+      <View style={!hasLargeText && styles.headingRow}>
+        <View style={[styles.titles, !hasLargeText && layoutStyles.fill]}>
           <AppText role="heading" variant="titleLarge">
             Phones registered
           </AppText>
@@ -70,6 +73,6 @@ export function RegistrationCard({ status, onRegisterPress }: RegistrationCardPr
 
 const styles = StyleSheet.create({
   card: { gap: spacing[14], marginHorizontal: spacing.screenMargin, marginTop: spacing[4] },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing[20] },
-  titles: { flex: 1, gap: spacing[2] },
+  headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing[20] },
+  titles: { gap: spacing[2] },
 });

@@ -1,5 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { ProductListItem } from '@/components/downloads/ProductListItem';
 import {
   describePurchase,
@@ -7,7 +5,7 @@ import {
   type ProductTexts,
 } from '@/components/downloads/productTexts';
 import { useProductMenu } from '@/components/downloads/useProductMenu';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { sumBytes } from '@/core/downloads/downloadedFile';
 import { formatBytes } from '@/core/format/formatBytes';
 import type { ProductDownload } from '@/hooks/useProductDownload';
@@ -32,12 +30,11 @@ function describeDownload(download: ProductDownload): ProductTexts {
 }
 
 export function DownloadList({ rows }: { rows: DownloadRow[] }) {
-  const contentStyle = useListContentStyle();
   const { openMenu, menu } = useProductMenu();
 
   return (
     <>
-      <FlashList
+      <ScreenList
         data={rows}
         keyExtractor={(row) => `${row.type}/${row.id}`}
         getItemType={(row) => row.type}
@@ -54,9 +51,6 @@ export function DownloadList({ rows }: { rows: DownloadRow[] }) {
           )
         }
         ListHeaderComponent={StorageCard}
-        // By default the list would follow a finished row down to its new section.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentStyle}
       />
       {menu}
     </>

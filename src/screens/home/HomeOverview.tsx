@@ -1,4 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
@@ -22,11 +24,13 @@ export function HomeOverview() {
     ({ isLoaded, history }) => isLoaded && history.size === 0,
   );
   const isFirstRun = isGuest && hasNoPlays;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <>
       <HomeAppBar isFirstRun={isFirstRun} />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <TileGrid tileKeys={getVisibleKeys(tiles)} renderTile={renderTile} fillsLastRow />
         {isFirstRun && <WelcomeCard />}
         <RecentlyPlayedCarousel />

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NewsItem } from '@/api/types';
 import { Carousel } from '@/components/carousel/Carousel';
-import { NewsKindLabel } from '@/components/news/NewsKindLabel';
+import { NewsCardTexts } from '@/components/news/NewsCardTexts';
 import { describeNewsItem } from '@/components/news/newsLabels';
 import { NewsThumbnail } from '@/components/news/NewsThumbnail';
 import { useOpenNewsItem } from '@/components/news/useOpenNewsItem';
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { formatShortCalendarDate } from '@/core/news/calendarDate';
@@ -26,13 +25,7 @@ function CompactNewsCard({ item, dateText }: { item: NewsItem; dateText: string 
       <Card style={styles.card}>
         <NewsThumbnail item={item} />
         <View style={styles.texts}>
-          <NewsKindLabel kind={item.kind} dateText={dateText} />
-          <AppText variant="titleSmall" numberOfLines={1} style={styles.title}>
-            {item.title}
-          </AppText>
-          <AppText variant="bodySmall" color="contentSecondary" numberOfLines={1}>
-            {item.artistName}
-          </AppText>
+          <NewsCardTexts item={item} dateText={dateText} size="small" />
         </View>
       </Card>
     </PressableScale>
@@ -70,5 +63,4 @@ const styles = StyleSheet.create({
     padding: spacing[12] - sizes.border,
   },
   texts: { flexShrink: 1 },
-  title: { marginTop: spacing[2] },
 });

@@ -20,7 +20,7 @@ function AlbumGridSkeleton({ columnCount }: { columnCount: number }) {
   return (
     <SkeletonGroup style={[layoutStyles.contentColumn, gridStyles.grid, styles.skeleton]}>
       {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
-        <View key={index} style={[gridStyles.cell, { width: `${100 / columnCount}%` }]}>
+        <View key={index} style={[gridStyles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
           <SkeletonBlock width="100%" height={sizes.detailCover} radius="large" />
           <SkeletonBlock width="70%" height={12} />
           <SkeletonBlock width="45%" height={10} />

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { ScreenList } from '@/components/ui/ScreenList';
 import {
   findSectionByItemIndex,
   type LetterSection,
@@ -41,11 +42,11 @@ export function IndexedList<Item extends { id: string }>({
 }: IndexedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollToIndex = useScrollToIndex(listRef);
-  const contentStyle = useListContentStyle();
   const [scrolledLetter, setScrolledLetter] = useState<string>();
   const currentSection = sections.find(({ letter }) => letter === scrolledLetter) ?? sections[0];
   const headerLetters = new Map(sections.map(({ startIndex, letter }) => [startIndex, letter]));
   const isGrid = columnCount > 1;
+  useScrollToTop(listRef);
 
   function updateScrolledLetter() {
     const itemIndex = listRef.current?.getFirstVisibleIndex() ?? 0;
@@ -69,7 +70,7 @@ export function IndexedList<Item extends { id: string }>({
 
   return (
     <View style={layoutStyles.fill}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={items}
         numColumns={columnCount}
@@ -78,8 +79,7 @@ export function IndexedList<Item extends { id: string }>({
         renderItem={({ item, index }) => (isGrid ? renderItem(item) : renderRow(item, index))}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={isGrid && gridStyles.fullWidth}
-        contentContainerStyle={[contentStyle, isGrid && gridStyles.grid]}
-        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={isGrid && gridStyles.grid}
         showsVerticalScrollIndicator={!currentSection}
         onScroll={updateScrolledLetter}
       />

@@ -83,7 +83,8 @@ export function LetterIndex({ sections, currentSection, onSelect }: LetterIndexP
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` does not give the view iOS's adjustable trait.
+          accessibilityRole="adjustable"
           aria-label="Letter index"
           aria-valuetext={currentSection.letter}
           accessibilityActions={ACCESSIBILITY_ACTIONS}

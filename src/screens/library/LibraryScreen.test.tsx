@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { getPlayOrder } from '@/core/queue/queue';
 import { selectCurrentTrackId } from '@/stores/queueStore';
 import { downloadProduct } from '@test/downloads';
 import { buildAudioItem, buildProduct } from '@test/factories';
 import { actAndFlush, pressButton, pressElement, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 const REFUSAL_MESSAGE = 'Allow music access to see your other tracks';
 const MEMBER_WITH_DOWNLOAD = {
@@ -97,7 +96,7 @@ test('a screen reader steps through the letter index', async () => {
     buildAudioItem({ id: String(index), title: index === 0 ? 'サクラ' : `Amber ${index}` }),
   );
   await renderLibrary({ audioItems });
-  const letterIndex = screen.getByRole('slider', { name: 'Letter index' });
+  const letterIndex = screen.getByRole('adjustable', { name: 'Letter index' });
 
   await actAndFlush(() =>
     fireEvent(letterIndex, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),

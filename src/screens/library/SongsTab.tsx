@@ -17,6 +17,7 @@ import { useServices } from '@/hooks/useServices';
 import { useValueWhileFocused } from '@/hooks/useValueWhileFocused';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { LibraryList } from './LibraryList';
 
@@ -30,7 +31,12 @@ function SongsToolbar({ songs, canPlay, onPlay }: SongsToolbarProps) {
   const summary = useMemo(() => formatTrackSummary(songs), [songs]);
   return (
     <View style={styles.toolbar}>
-      <AppText variant="bodySmall" color="contentSecondary" style={layoutStyles.fill}>
+      <AppText
+        variant="bodySmall"
+        color="contentSecondary"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+        style={layoutStyles.fill}
+      >
         {summary}
       </AppText>
       <PlayAllButton canPlay={canPlay} onPlay={onPlay} variant="tonal" size="small" />

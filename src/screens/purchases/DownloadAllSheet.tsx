@@ -3,12 +3,13 @@ import { useStore } from 'zustand';
 import type { Product } from '@/api/types';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { describeBacklog } from '@/core/downloads/describeBacklog';
-import { countMissingTracks } from '@/core/downloads/downloadedFile';
 import { formatBytes } from '@/core/format/formatBytes';
 import { formatCount } from '@/core/format/formatCount';
 import { useAvailableBytes } from '@/hooks/useAvailableBytes';
 import { useServices } from '@/hooks/useServices';
 import { useWaitReason } from '@/hooks/useWaitReason';
+
+import { estimateBacklog } from './estimateBacklog';
 
 /** Shows what downloading `products` takes. It is open while mounted. */
 export function DownloadAllSheet({
@@ -26,15 +27,7 @@ export function DownloadAllSheet({
   const isWaitingForWifi = useWaitReason() === 'wifi';
   if (availableBytes === undefined) return null;
 
-  // The purchases list has no size per track, so a partial download counts in proportion.
-  const getMissingFraction = (product: Product) =>
-    countMissingTracks(product, downloads.get(product.id)) / product.trackIds.length;
-  const totalBytes = products.reduce(
-    (sum, product) => sum + product.downloadBytes[quality] * getMissingFraction(product),
-    0,
-  );
-  const skippedCount =
-    purchases.filter((product) => getMissingFraction(product) > 0).length - products.length;
+  const { totalBytes, skippedCount } = estimateBacklog({ products, purchases, downloads, quality });
 
   return (
     <ConfirmationSheet

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,8 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { ProductListItem } from '@/components/downloads/ProductListItem';
 import { describePurchase } from '@/components/downloads/productTexts';
 import { useProductMenu } from '@/components/downloads/useProductMenu';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { StatusView } from '@/components/ui/StatusView';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRefreshPurchases } from '@/hooks/useRefreshPurchases';
 import { useServices } from '@/hooks/useServices';
@@ -28,13 +27,12 @@ export function PurchaseList() {
     ),
   );
   const refreshControl = usePullToRefresh(useRefreshPurchases());
-  const contentStyle = useListContentStyle();
   const { openMenu, menu } = useProductMenu();
 
   if (!areDownloadsLoaded) return <PurchasesSkeleton />;
   return (
     <>
-      <FlashList
+      <ScreenList
         data={visibleProducts}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => (
@@ -46,10 +44,7 @@ export function PurchaseList() {
         )}
         ListHeaderComponent={<PurchasesHeader filter={filter} onFilterChange={setFilter} />}
         ListEmptyComponent={filter === 'all' ? null : <StatusView {...EMPTY_STATES[filter]} />}
-        // By default the list would scroll past a new purchase, to hold the old rows still.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
       />
       {menu}
     </>

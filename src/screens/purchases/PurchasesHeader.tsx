@@ -11,6 +11,7 @@ import { useServices } from '@/hooks/useServices';
 import type { SyncState } from '@/stores/syncState';
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { DownloadAllButton } from './DownloadAllButton';
 import { FILTER_OPTIONS, type PurchaseFilter } from './purchaseFilters';
@@ -27,6 +28,7 @@ function selectUpdateText({ updatedAt = 0, refreshError }: SyncState): string {
 
 export function PurchasesHeader({ filter, onFilterChange }: PurchasesHeaderProps) {
   const { purchasesStore } = useServices();
+  const { hasLargeText } = useWindowLayout();
   const purchaseCount = useStore(purchasesStore, (state) => state.products.length);
   const updateText = useStore(purchasesStore, selectUpdateText);
 
@@ -34,7 +36,7 @@ export function PurchasesHeader({ filter, onFilterChange }: PurchasesHeaderProps
     <View style={styles.header}>
       <SavedListBanner store={purchasesStore} />
       <View style={styles.summary}>
-        <View style={layoutStyles.fill}>
+        <View style={hasLargeText ? styles.fullWidth : layoutStyles.fill}>
           <AppText variant="titleSmall">{formatCount(purchaseCount, 'purchase')}</AppText>
           <AppText variant="bodySmall" color="contentSecondary">
             {updateText}
@@ -49,8 +51,10 @@ export function PurchasesHeader({ filter, onFilterChange }: PurchasesHeaderProps
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing[2] },
+  fullWidth: { width: '100%' },
   summary: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing[12],
     paddingHorizontal: spacing.screenMargin,

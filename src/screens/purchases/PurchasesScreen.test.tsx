@@ -1,5 +1,3 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-
 import {
   buildAlbum,
   downloadProduct,
@@ -10,6 +8,7 @@ import {
 } from '@test/downloads';
 import { buildCarryOverProduct, buildCatalogTracks, buildProduct } from '@test/factories';
 import { actAndFlush, pressButton, pressElement, renderApp } from '@test/renderApp';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 const SINGLE = buildProduct();
 const CLIP = buildProduct({ id: 'clip', type: 'videoClip', title: 'August Wires' });
@@ -175,6 +174,18 @@ describe('a row', () => {
     await pressRow('Room 504');
 
     expect(screen.getByText('This item is no longer available for download')).toBeOnTheScreen();
+  });
+
+  test('explains that a product has become ineligible, also after a refresh', async () => {
+    const { server, purchasesService } = await renderPurchases();
+    server.data.products = [buildProduct({ multiDeviceEligible: false })];
+    await actAndFlush(purchasesService.refresh);
+
+    await pressRow('Room 504');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'This item is no longer available for download',
+    );
   });
 
   test('leads to Carry-over when the phone needs a registration', async () => {

@@ -14,8 +14,6 @@ import { useServices } from '@/hooks/useServices';
 import { sizes } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 
-import { SEARCH_SCROLL_PROPS } from './searchScrollProps';
-
 function RecentQueryRow({ query, onPress }: { query: string; onPress: () => void }) {
   const { searchStore } = useServices();
   const removeButton = (
@@ -44,7 +42,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 
   if (recentQueries.length === 0) {
     return (
-      <ScreenScrollView {...SEARCH_SCROLL_PROPS}>
+      <ScreenScrollView>
         <StatusView
           icon={Search}
           title="Search your music"
@@ -54,7 +52,7 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
     );
   }
   return (
-    <ScreenScrollView {...SEARCH_SCROLL_PROPS}>
+    <ScreenScrollView>
       <SectionHeader
         title="Recent searches"
         action={{ label: 'Clear', onPress: clearRecentQueries }}

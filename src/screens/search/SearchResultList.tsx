@@ -1,8 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { PlaylistListItem } from '@/components/playlists/PlaylistListItem';
 import { AlbumListItem } from '@/components/tracks/AlbumListItem';
@@ -10,16 +11,15 @@ import { ArtistListItem } from '@/components/tracks/ArtistListItem';
 import { TrackListItem } from '@/components/tracks/TrackListItem';
 import { TrackMenu } from '@/components/tracks/TrackMenu';
 import { useListPlayback } from '@/components/tracks/useListPlayback';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusView } from '@/components/ui/StatusView';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
 import type { Track } from '@/core/library/track';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
 
 import { buildResultRows, type SearchFilter, type SearchResultRow } from './searchResultRows';
-import { SEARCH_SCROLL_PROPS } from './searchScrollProps';
 import { useSearchResults } from './useSearchResults';
 
 interface SearchResultListProps {
@@ -52,20 +52,23 @@ export const SearchResultList = memo(function SearchResultList({
 }: SearchResultListProps) {
   const { searchStore } = useServices();
   const listRef = useRef<FlashListRef<SearchResultRow>>(null);
-  const contentStyle = useListContentStyle();
   const results = useSearchResults(query);
   const rows = useMemo(() => buildResultRows(results, filter), [results, filter]);
   const { playFromTrack } = useListPlayback(results.songs, { kind: 'search', title: query });
   const [menuTrack, setMenuTrack] = useState<Track>();
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [query, filter]);
 
-  const itemProps = {
-    highlight: query,
-    onOpen: () => searchStore.getState().addRecentQuery(query),
-  };
+  function handleResultOpen() {
+    // The keyboard would hide the mini player of a song that starts.
+    Keyboard.dismiss();
+    searchStore.getState().addRecentQuery(query);
+  }
+
+  const itemProps = { highlight: query, onOpen: handleResultOpen };
 
   function renderRow({ item: row }: { item: SearchResultRow }) {
     switch (row.type) {
@@ -99,16 +102,13 @@ export const SearchResultList = memo(function SearchResultList({
 
   return (
     <>
-      <FlashList
-        {...SEARCH_SCROLL_PROPS}
+      <ScreenList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => `${row.type}:${row.id}`}
         getItemType={(row) => row.type}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<NoResults query={query} />}
-        contentContainerStyle={contentStyle}
       />
       {menuTrack && <TrackMenu track={menuTrack} onClose={() => setMenuTrack(undefined)} />}
     </>

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { selectCurrentTrackId } from '@/stores/queueStore';
 import { lightColors } from '@/theme/colors';
 import { buildAudioItem, buildProduct } from '@test/factories';
 import { actAndFlush, pressButton, pressElement, renderApp } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 function typeQuery(query) {
   return actAndFlush(() => fireEvent.changeText(screen.getByRole('searchbox'), query));
@@ -21,6 +22,15 @@ test('plays a song that was found offline', async () => {
   await pressButton(/^Another Mile of Sky/);
 
   expect(selectCurrentTrackId(queueStore.getState())).toBe('device:1');
+});
+
+test('dismisses the keyboard when a result is opened', async () => {
+  await renderSearch('mile');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton(/^Another Mile of Sky/);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('shows the match in the accent color', async () => {

@@ -9,8 +9,6 @@ import type { Member } from '@/stores/authStore';
 import { spacing } from '@/theme/dimensions';
 
 const AVATAR_SIZE = 48;
-/** With less room than this for the name, the badge or button moves to a line of its own. */
-const NAME_MIN_WIDTH = 130;
 
 function getSubtitle(member: Member | undefined): string {
   if (!member) return 'Not signed in';
@@ -26,29 +24,33 @@ export function AccountSummary({ member }: { member: Member | undefined }) {
   return (
     <View style={styles.summary}>
       <Avatar name={member?.account.displayName} size={AVATAR_SIZE} />
-      <View style={styles.names}>
-        <AppText variant="titleSmall" numberOfLines={2}>
-          {member?.account.displayName ?? 'Guest'}
-        </AppText>
-        <AppText variant="bodySmall" color="contentSecondary">
-          {getSubtitle(member)}
-        </AppText>
+      <View style={styles.details}>
+        <View style={styles.names}>
+          <AppText variant="titleSmall" numberOfLines={2}>
+            {member?.account.displayName ?? 'Guest'}
+          </AppText>
+          <AppText variant="bodySmall" color="contentSecondary">
+            {getSubtitle(member)}
+          </AppText>
+        </View>
+        {needsSignIn && (
+          <RoundedButton label="Sign in" size="small" onPress={() => navigate('SignIn')} />
+        )}
+        {!needsSignIn && member.account.clubMember && <Badge label="Club member" variant="tonal" />}
       </View>
-      {needsSignIn && (
-        <RoundedButton label="Sign in" size="small" onPress={() => navigate('SignIn')} />
-      )}
-      {!needsSignIn && member.account.clubMember && <Badge label="Club member" variant="tonal" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing[12], padding: spacing[12] },
+  // The badge or button moves below names that need its room.
+  details: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing[12],
-    padding: spacing[12],
+    gap: spacing[8],
   },
-  names: { flexGrow: 1, flexBasis: NAME_MIN_WIDTH, gap: spacing[2] },
+  names: { flexGrow: 1, flexShrink: 1, gap: spacing[2] },
 });

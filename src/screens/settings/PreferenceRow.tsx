@@ -11,6 +11,7 @@ import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { usePlatform } from '@/hooks/usePlatform';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 interface RowContent {
   icon: LucideIcon;
@@ -66,15 +67,16 @@ export function PreferenceRow({
   );
 }
 
-interface NavigationRowProps extends RowContent {
+interface NavigationRowProps extends Omit<RowContent, 'description'> {
   value?: string;
   onPress: () => void;
 }
 
 export function NavigationRow({ value, ...rowProps }: NavigationRowProps) {
+  const { hasLargeText } = useWindowLayout();
   return (
-    <PreferenceRow {...rowProps}>
-      {value ? <AppText color="contentSecondary">{value}</AppText> : null}
+    <PreferenceRow {...rowProps} description={hasLargeText ? value : undefined}>
+      {value && !hasLargeText ? <AppText color="contentSecondary">{value}</AppText> : null}
       <Icon icon={ChevronRight} size={sizes.iconSmall} color="contentSecondary" />
     </PreferenceRow>
   );

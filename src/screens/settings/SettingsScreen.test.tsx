@@ -1,7 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { buildProduct } from '@test/factories';
 import { pressButton, pressElement, renderApp } from '@test/renderApp';
+import { screen, within } from '@testing-library/react-native';
 
 function renderSettings(options = {}) {
   return renderApp({ route: 'Settings', ...options });
@@ -76,6 +77,14 @@ test('changes the lyrics text size in steps of 2', async () => {
   await pressButton('Increase text size');
 
   expect(settingsStore.getState().lyricFontSize).toBe(26);
+});
+
+test('scrolls to the top when its tab is pressed again', async () => {
+  await renderSettings();
+
+  await pressElement(screen.getByRole('tab', { name: 'Settings' }));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true });
 });
 
 test('shows the app version', async () => {

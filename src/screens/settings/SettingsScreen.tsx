@@ -1,5 +1,7 @@
+import { useScrollToTop } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { LargeTopAppBar } from '@/components/ui/LargeTopAppBar';
@@ -18,11 +20,13 @@ import { NavigationRow } from './PreferenceRow';
 export function SettingsScreen() {
   const { appVersion } = usePlatform();
   const { navigate } = useAppNavigation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen>
       <LargeTopAppBar title="Settings" />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <AccountPreferences />
         <DownloadPreferences />
         <DisplayPreferences />

@@ -11,8 +11,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import { selectHasActiveSession } from '@/stores/authStore';
 
 function getHeadline(isSessionExpired: boolean, followArtistId: string | undefined): string {
-  if (followArtistId) return 'Sign in to\nfollow artists';
-  return isSessionExpired ? 'Sign in again\nto reach the store' : 'Sign in to play\nyour purchases';
+  if (followArtistId) return 'Sign in to follow artists';
+  return isSessionExpired ? 'Sign in again to reach the store' : 'Sign in to play your purchases';
 }
 
 /** Returns to the screen that opened it as soon as the member has signed in. */
