@@ -45,6 +45,17 @@ test('fails as unreachable after 20 seconds without a response', async () => {
   expect(await error).toMatchObject({ failure: { kind: 'unreachable' } });
 });
 
+test('still waits for a response just before 20 seconds', async () => {
+  const { memberApi, server } = await createApiWithRevokedToken();
+  server.setResponseMode('unresponsive');
+  const onError = jest.fn();
+
+  memberApi.fetchAccount().catch(onError);
+  await jest.advanceTimersByTimeAsync(19_999);
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
 test('returns no lines for a track without lyrics', async () => {
   const { memberApi } = await createApiWithRevokedToken();
 

@@ -1,5 +1,5 @@
 import { buildAlbum } from '@test/downloads';
-import { buildCatalogTracks } from '@test/factories';
+import { buildCatalogTracks, buildMedia } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
 import {
   ALBUM_TRACK_IDS,
@@ -81,6 +81,21 @@ test('a skip cancels the decryption in progress', async () => {
   await playTracks(app, ALBUM_TRACK_IDS);
 
   expect(decryptRecord).not.toHaveBeenCalled();
+  expect(getAudibleMedia(app)).toBe('album-2.hiRes');
+});
+
+test('does not load a skipped track whose last chunk finishes after the skip', async () => {
+  const app = await launchWithDownloadedAlbum();
+  let finishChunk;
+  const decryptRecord = () => new Promise((resolve) => (finishChunk = resolve));
+  jest.spyOn(app.platform.chunkDecryptor, 'importKey').mockResolvedValueOnce(decryptRecord);
+  await playTracks(app, ALBUM_TRACK_IDS);
+  app.playbackController.skipToNext();
+  await flushPromises();
+
+  finishChunk(buildMedia('album-1', 'hiRes'));
+  await flushPromises();
+
   expect(getAudibleMedia(app)).toBe('album-2.hiRes');
 });
 

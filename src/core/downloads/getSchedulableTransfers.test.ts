@@ -37,5 +37,6 @@ test('leads to the same transitions as the whole queue', () => {
         planTransitions(lists.flat(), conditions),
       );
     }),
+    { seed: 1 },
   );
 });

@@ -13,5 +13,6 @@ test('equals the first items of a stable sort', () => {
         [...items].sort(compare).slice(0, count),
       );
     }),
+    { seed: 1 },
   );
 });

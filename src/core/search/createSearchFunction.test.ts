@@ -44,7 +44,7 @@ test('returns the same results whatever was searched before', () => {
 
       expect(searchItems(items, query)).toEqual(searchItems([...items], query));
     }),
-    { numRuns: 1000 },
+    { seed: 1, numRuns: 1000 },
   );
 });
 

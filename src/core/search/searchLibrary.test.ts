@@ -1,8 +1,6 @@
-import { getAllAlbums } from '@/core/library/albums';
-import { getAllArtists } from '@/core/library/artists';
 import { buildDeviceTrack, buildStoreTrack } from '@test/factories';
 
-import { searchAlbums, searchArtists, searchTracks } from './searchLibrary';
+import { searchLibrary, searchTracks } from './searchLibrary';
 
 const themeTrack = buildStoreTrack({
   title: '八月の電線',
@@ -30,9 +28,23 @@ test.each([
 });
 
 test('finds an album by the show that it is the theme of', () => {
-  expect(searchAlbums(getAllAlbums(sources), 'summer')).toMatchObject([{ title: 'Été Wires' }]);
+  expect(searchLibrary(sources, [], 'summer').albums).toMatchObject([{ title: 'Été Wires' }]);
 });
 
 test('finds an artist by phonetic name', () => {
-  expect(searchArtists(getAllArtists(sources), 'しろさわ')).toMatchObject([{ name: '白沢 凪' }]);
+  expect(searchLibrary(sources, [], 'しろさわ').artists).toMatchObject([{ name: '白沢 凪' }]);
+});
+
+test('finds a playlist by its name', () => {
+  const playlists = [{ name: 'Night drive' }, { name: 'Sunday' }];
+
+  expect(searchLibrary(sources, playlists, 'drive').playlists).toEqual([{ name: 'Night drive' }]);
+});
+
+test('finds a purchase that is not downloaded', () => {
+  const purchase = buildStoreTrack({ title: 'Room 504', availability: 'notDownloaded' });
+
+  const { songs } = searchLibrary({ storeTracks: [purchase], deviceTracks: [] }, [], '504');
+
+  expect(songs).toEqual([purchase]);
 });

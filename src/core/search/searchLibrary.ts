@@ -24,7 +24,7 @@ export const searchTracks = createSearchFunction((track: Track) => ({
   ],
 }));
 
-export const searchAlbums = createSearchFunction((album: Album) => ({
+const searchAlbums = createSearchFunction((album: Album) => ({
   name: album.title,
   details: [
     album.phoneticTitle,
@@ -34,7 +34,7 @@ export const searchAlbums = createSearchFunction((album: Album) => ({
   ],
 }));
 
-export const searchArtists = createSearchFunction((artist: LibraryArtist) => ({
+const searchArtists = createSearchFunction((artist: LibraryArtist) => ({
   name: artist.name,
   details: [artist.phoneticName],
 }));

@@ -33,5 +33,6 @@ test('never changes the text', () => {
 
       expect(segments.map((segment) => segment.text).join('')).toBe(prefix + query);
     }),
+    { seed: 1 },
   );
 });

@@ -13,9 +13,10 @@ import {
   TOTAL_BACKOFF_MS,
   updateSettings,
 } from '@test/downloads';
-import { buildCarryOverProduct, buildProduct } from '@test/factories';
+import { buildCarryOverProduct, buildCatalogTracks, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
 import { createPlaylist, getPlayCount, getPlaylists } from '@test/playlists';
+import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
 
 const HI_RES_PATH = 'downloads/member-1/product-1/product-1-1.hiRes.otd';
 const K320_PATH = 'downloads/member-1/product-1/product-1-1.k320.otd';
@@ -211,6 +212,20 @@ describe('cancelling and deleting', () => {
     await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
 
     expect(listContainerPaths(await app.relaunch())).toEqual([]);
+  });
+
+  test('deleting while a received file waits for its lyrics brings nothing back', async () => {
+    const tracks = buildCatalogTracks(buildProduct()).map((track) => ({
+      ...track,
+      hasLyrics: true,
+    }));
+    const app = await launchWithDownload('stalled', { tracks });
+    await startSlowRequest(app.server, () => setBodyMode(app, 'complete'));
+
+    await app.downloadService.deleteDownloads(['product-1']);
+    await deliverSlowResponses();
+
+    expect(await app.platform.documentStorage.listDirectory('downloads')).toEqual([]);
   });
 
   test('playlists and play counts survive a deletion', async () => {

@@ -1,4 +1,4 @@
-import fastCheck from 'fast-check';
+import fc from 'fast-check';
 
 import { selectTransfers } from '@/stores/transferStore';
 import {
@@ -96,12 +96,12 @@ const COMMANDS = {
 };
 
 // The next command runs after `microtaskCount` microtasks, so it can interrupt any asynchronous step.
-const stepArbitrary = fastCheck.oneof(
+const stepArbitrary = fc.oneof(
   ...Object.entries(COMMANDS).map(([name, { values = [undefined] }]) =>
-    fastCheck.record({
-      name: fastCheck.constant(name),
-      value: fastCheck.constantFrom(...values),
-      microtaskCount: fastCheck.nat(300),
+    fc.record({
+      name: fc.constant(name),
+      value: fc.constantFrom(...values),
+      microtaskCount: fc.nat(300),
     }),
   ),
 );
@@ -122,8 +122,8 @@ async function runSteps(steps) {
 }
 
 test('every download ends downloaded, failed or removed, and the state agrees with the files', async () => {
-  const property = fastCheck.asyncProperty(
-    fastCheck.array(stepArbitrary, { maxLength: 30, size: 'max' }),
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 30, size: 'max' }),
     async (steps) => {
       const { app, requestedTrackIds } = await runSteps(steps);
 
@@ -141,5 +141,5 @@ test('every download ends downloaded, failed or removed, and the state agrees wi
     },
   );
 
-  await fastCheck.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 });
