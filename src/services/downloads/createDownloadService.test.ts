@@ -16,7 +16,7 @@ import {
 import { buildCarryOverProduct, buildCatalogTracks, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
 import { createPlaylist, getPlayCount, getPlaylists } from '@test/playlists';
-import { deliverSlowResponses, startSlowRequest } from '@test/slowRequests';
+import { deliverSlowResponses } from '@test/slowRequests';
 
 const HI_RES_PATH = 'downloads/member-1/product-1/product-1-1.hiRes.otd';
 const K320_PATH = 'downloads/member-1/product-1/product-1-1.k320.otd';
@@ -220,7 +220,9 @@ describe('cancelling and deleting', () => {
       hasLyrics: true,
     }));
     const app = await launchWithDownload('stalled', { tracks });
-    await startSlowRequest(app.server, () => setBodyMode(app, 'complete'));
+    app.platform.fileDownloader.setBodyMode('complete');
+    app.server.setResponseMode('slow');
+    await flushPromises();
 
     await app.downloadService.deleteDownloads(['product-1']);
     await deliverSlowResponses();
