@@ -1,5 +1,8 @@
 const { availableParallelism } = require('node:os');
 
+// The same zone on every machine. West of UTC, a calendar date parsed as UTC shifts by a day.
+process.env.TZ = 'America/Los_Angeles';
+
 /** A worker that renders screens holds about 2 GB. */
 const MAX_WORKER_COUNT = 4;
 
