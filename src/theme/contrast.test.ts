@@ -47,5 +47,6 @@ test.each([
 
       expect(contrastRatio).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     }),
+    { seed: 1 },
   );
 });

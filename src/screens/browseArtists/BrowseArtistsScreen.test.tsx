@@ -1,9 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildArtist, buildAudioItem, buildProduct } from '@test/factories';
 import { listButtonLabels } from '@test/listButtonLabels';
-import { deliverSlowResponses } from '@test/news';
 import { actAndFlush, pressButton, renderApp } from '@test/renderApp';
+import { deliverSlowResponses } from '@test/slowRequests';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SEARCH_DEBOUNCE_MS } from './useArtistSearch';
 

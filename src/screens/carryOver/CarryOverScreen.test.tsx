@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import { listDownloadedTrackIds } from '@test/downloads';
 import { buildCarryOverProduct, buildProduct } from '@test/factories';
 import { pressButton, pressElement, renderApp } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 const LIMIT_MESSAGE = 'This service is already used on 2 phones';
 
@@ -28,7 +27,7 @@ async function registerPhone() {
 test('asks a guest to sign in', async () => {
   await renderCarryOver({ isSignedIn: false });
 
-  expect(screen.getByText('Sign in to carry over your old songs')).toBeOnTheScreen();
+  expect(screen.getByText('Sign in to bring your old songs')).toBeOnTheScreen();
 });
 
 test('lists an eligible purchase with its month', async () => {

@@ -37,7 +37,7 @@ export function CarryOverScreen() {
     <Screen>
       <TopAppBar title="Carry-over" />
       <MemberContent
-        signInHeadline="Sign in to carry over your old songs"
+        signInHeadline="Sign in to bring your old songs"
         store={carryOverStore}
         skeleton={<CarryOverSkeleton />}
         onRetry={refreshPurchases}

@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
     gap: spacing[8],
     marginTop: spacing[16],
   },
-  signInButton: { flexGrow: 1, minWidth: SIGN_IN_BUTTON_MIN_WIDTH },
+  signInButton: { flexGrow: 1, flexBasis: SIGN_IN_BUTTON_MIN_WIDTH },
   accessButton: { flexGrow: 1 },
 });
