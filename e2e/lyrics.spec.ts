@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { buildLyricLines } from '../dev/catalog/music/buildLyricLines';
 import { ANOTHER_MILE_OF_SKY } from '../dev/catalog/music/compositions/anotherMileOfSky';
 import { ROOM_504 } from '../dev/catalog/music/compositions/room504';
+import { tapButton } from './steps/controls';
 import { downloadProduct, getProductRow } from './steps/downloadProduct';
 import {
   addLyricsFile,
@@ -83,10 +84,10 @@ test.describe('with device tracks', () => {
     const expectPosition = () =>
       expect.poll(() => device.getMediaPositionMs(), { intervals: [100] });
     await openTrackLyrics(page, DEVICE_TRACK_IDS.synced);
-    await page.getByRole('button', { name: 'Karaoke mode' }).tap();
+    await tapButton(page, 'Karaoke mode');
 
-    await page.getByRole('button', { name: 'Increase speed' }).tap();
-    await page.getByRole('button', { name: 'Loop, Off' }).tap();
+    await tapButton(page, 'Increase speed');
+    await tapButton(page, 'Loop, Off');
     await getLyricLine(page, text).tap();
     await getLyricLine(page, text).tap();
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { tapButton, tapTab } from './steps/controls';
 import { expect, test } from './support/fixtures';
 
 const getPlayer = (page: Page) => page.getByRole('dialog', { name: 'Now Playing' });
@@ -8,7 +9,7 @@ const getTitle = (page: Page) => getPlayer(page).getByRole('heading');
 const getMiniPlayer = (page: Page) => page.getByRole('button', { name: /^Now playing/ });
 
 function tapPlayerButton(page: Page, name: string) {
-  return getPlayer(page).getByRole('button', { name, exact: true }).tap();
+  return tapButton(getPlayer(page), name);
 }
 
 async function tapSeekBar(page: Page, widthRatio: number) {
@@ -23,10 +24,10 @@ function expectUpcomingTitles(page: Page, titles: string[]) {
 
 test.beforeEach(async ({ app, page, device }) => {
   await app.open({ musicPermission: 'granted' });
-  await page.getByRole('tab', { name: 'Library' }).tap();
-  await page.getByRole('tab', { name: 'Albums' }).tap();
-  await page.getByRole('button', { name: /^Glasshouse/ }).tap();
-  await page.getByRole('button', { name: 'Play all' }).tap();
+  await tapTab(page, 'Library');
+  await tapTab(page, 'Albums');
+  await tapButton(page, /^Glasshouse/);
+  await tapButton(page, 'Play all');
   await getMiniPlayer(page).tap();
   await device.expectMediaToAdvance();
 });
@@ -73,7 +74,7 @@ test('a track dragged to the top of the queue plays next', async ({ page, touch,
   await touch.drag(getHandle('Evening Watering'), getHandle('Fern Light'), { holdMs: 300 });
 
   await expectUpcomingTitles(page, ['Evening Watering', 'Fern Light', 'Under the Vine']);
-  await page.getByRole('button', { name: 'Close queue' }).tap();
+  await tapButton(page, 'Close queue');
   await tapPlayerButton(page, 'Next track');
   await expect(getTitle(page)).toHaveText('Evening Watering');
   await device.expectMediaToAdvance();

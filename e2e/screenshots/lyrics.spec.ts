@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { tapButton } from '../steps/controls';
 import { addLyricsFile, DEVICE_TRACK_IDS, getLyricLine, playTrack } from '../steps/lyrics';
 import { expect, test } from '../support/fixtures';
 
@@ -44,16 +45,16 @@ test('word-timed lyrics', async ({ app, page, createMember, captureScreen }) => 
   await setPlayerView(page, 'karaoke');
   await captureScreen('karaoke');
 
-  await page.getByRole('button', { name: 'Loop, Off' }).tap();
+  await tapButton(page, 'Loop, Off');
   await getLyricLine(page, 'And every window').tap();
   await captureScreen('karaoke-loop-selection');
 
   await getLyricLine(page, 'Save me a seat').tap();
-  await page.getByRole('button', { name: 'Decrease speed' }).tap();
-  await page.getByRole('button', { name: 'Increase offset' }).tap();
+  await tapButton(page, 'Decrease speed');
+  await tapButton(page, 'Increase offset');
   await captureScreen('karaoke-loop');
 
-  await page.getByRole('button', { name: 'Loop, A–B' }).tap();
+  await tapButton(page, 'Loop, A–B');
   await pauseAtLine(page, 0, -1_600);
   await captureScreen('karaoke-count-in');
 });
@@ -70,7 +71,7 @@ test('Japanese lyrics', async ({ app, page, createMember, captureScreen }) => {
   await captureScreen('karaoke-japanese');
 
   await page.evaluate(() => preview.services.settingsStore.setState({ lyricFontSize: 32 }));
-  await page.getByRole('button', { name: 'Lyrics options' }).tap();
+  await tapButton(page, 'Lyrics options');
   await captureScreen('karaoke-options');
 });
 

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { tapButton } from '../steps/controls';
+import { preloadDownloads } from '../steps/preloadDownloads';
 import { expect, test } from '../support/fixtures';
 
 const PHONE_LANDSCAPE_PROJECTS = ['light', 'small-phone'];
 const LONG_TITLE = '八月の電線 (Live at the Harbour Hall, Extended Orchestral Version) '.repeat(2);
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
 
 /** Taps the mini player, or the cover of the tablet's player pane. */
 function openPlayer(page: Page) {
@@ -16,16 +14,7 @@ function openPlayer(page: Page) {
 
 /** Plays a downloaded album from its third track, followed by the device's tracks. */
 async function playDownloadedAlbum(page: Page) {
-  await page.waitForFunction(
-    () => preview.services.libraryStore.getState().sources.storeTracks.length,
-  );
-  await page.evaluate(() => preview.services.downloadService.downloadProduct('harbour-lights'));
-  await page.waitForFunction(() =>
-    preview.services.libraryStore
-      .getState()
-      .sources.storeTracks.filter((track) => track.productId === 'harbour-lights')
-      .every((track) => track.availability === 'playable'),
-  );
+  await preloadDownloads(page, ['harbour-lights']);
   await page.evaluate(() => {
     const { libraryStore, playbackController } = preview.services;
     const { songs } = libraryStore.getState();
@@ -60,6 +49,9 @@ test('player layouts', async ({ page, viewport, captureScreen }, { project }) =>
   await captureScreen('player-lyrics');
   await page.setViewportSize({ width: viewport.height, height: viewport.width });
   await captureScreen('player-landscape-lyrics');
+  await tapButton(page, 'Karaoke mode');
+  await captureScreen('player-landscape-karaoke');
+  await tapButton(page, 'Close karaoke mode');
   await tapButton(page, 'Hide lyrics');
   await captureScreen('player-landscape');
   await tapButton(page, 'Queue');
@@ -97,6 +89,11 @@ test('player with a long title', async ({ page, captureScreen }) => {
   await captureScreen('player-minimized-long-title');
   await openPlayer(page);
   await captureScreen('player-long-title');
+  await tapButton(page, 'Queue');
+  await captureScreen('queue-long-title');
+  await tapButton(page, 'Close queue');
+  await tapButton(page, 'Karaoke mode');
+  await captureScreen('karaoke-long-title');
 });
 
 test('player with an unplayable track', async ({ page, captureScreen }) => {

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { tapButton } from '../steps/controls';
 import { openHomeTile } from '../steps/openHomeTile';
 import { createPlaylist, openPlaylist } from '../steps/playlists';
+import { waitForPurchases } from '../steps/preloadDownloads';
 import { expect, test } from '../support/fixtures';
 
 const DRIVE_TITLES = [
@@ -15,16 +17,6 @@ const DRIVE_TITLES = [
   'Winter Seedlings',
 ];
 const LONG_NAME = '八月の電線を見上げながら終電のあとに聴きたい曲 🚃 for the long walk home';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
-function waitForPurchases(page: Page) {
-  return page.waitForFunction(
-    () => preview.services.libraryStore.getState().sources.storeTracks.length > 0,
-  );
-}
 
 function recordOnePlayPerSong(page: Page) {
   return page.evaluate(() => {
@@ -121,4 +113,10 @@ test('the first playlist of a guest', async ({ app, page, captureScreen }) => {
   await captureScreen('playlist-picker-no-results');
   await tapButton(page, 'Close');
   await captureScreen('playlist-empty');
+
+  await tapButton(page, 'Back');
+  await page.evaluate(() => preview.services.playlistStore.setState({ isLoaded: false }));
+  await captureScreen('playlists-loading');
+  await page.evaluate(() => preview.services.playlistStore.setState({ hasLoadFailed: true }));
+  await captureScreen('playlists-error');
 });

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Artwork } from '@/components/ui/Artwork';
 import { useCurrentTrack } from '@/hooks/useCurrentTrack';
 import type { ColorToken } from '@/theme/colors';
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
+import { BarText } from './BarText';
 import { getTrackTitle } from './getTrackTitle';
 
 const COVER_SIZE = 44;
@@ -30,17 +29,10 @@ export function CurrentTrackCaption({ subtitle, subtitleColor }: CurrentTrackCap
         dimmed={track?.availability !== 'playable'}
       />
       <View style={layoutStyles.fill}>
-        <AppText variant="titleSmall" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-          {getTrackTitle(track)}
-        </AppText>
-        <AppText
-          variant="bodySmall"
-          color={subtitleColor}
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
+        <BarText variant="titleSmall">{getTrackTitle(track)}</BarText>
+        <BarText variant="bodySmall" color={subtitleColor}>
           {subtitle ?? track?.artistName}
-        </AppText>
+        </BarText>
       </View>
     </View>
   );

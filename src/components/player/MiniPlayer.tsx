@@ -39,14 +39,14 @@ export function MiniPlayer() {
   const setPlayerView = useSetPlayerView();
   const track = useCurrentTrack();
   const openPlayer = () => setPlayerView('cover');
-  const swipeUp = Gesture.Pan()
+  const swipeGesture = Gesture.Pan()
     .withTestId('mini-player-swipe')
     .runOnJS(true)
     .activeOffsetY(-OPEN_SWIPE_DISTANCE)
     .onStart(openPlayer);
 
   return (
-    <GestureDetector gesture={swipeUp}>
+    <GestureDetector gesture={swipeGesture}>
       <View style={styles.card}>
         <PressableScale
           aria-label={`Now playing: ${getTrackTitle(track)}`}

@@ -3,20 +3,17 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 
 import { PlayButton, type PlayButtonAppearance } from './PlayButton';
+import { useHapticCommand } from './useHapticCommand';
 
 /** Plays and pauses the music. */
 export function PlaybackButton(appearance: PlayButtonAppearance) {
-  const { playbackStore, playbackController, platform } = useServices();
+  const { playbackStore, playbackController } = useServices();
   const isPlaying = useStore(playbackStore, (state) => state.isPlaying);
   const isWaitingForData = useStore(
     playbackStore,
     (state) => state.status === 'loading' || state.isBuffering,
   );
-
-  function togglePlayback() {
-    platform.haptics.trigger('light');
-    playbackController.togglePlayback();
-  }
+  const togglePlayback = useHapticCommand(playbackController.togglePlayback);
 
   return (
     <PlayButton

@@ -29,6 +29,7 @@ interface SeekBarProps {
   /** Moves the thumb between updates of `positionMs`. */
   interpolatedPositionMs?: SharedValue<number>;
   onSeek: (positionMs: number) => void;
+  onDraggingChange?: (isDragging: boolean) => void;
   /** Shown between the elapsed and the remaining time. */
   centerContent?: ReactNode;
 }
@@ -38,6 +39,7 @@ export function SeekBar({
   durationMs,
   interpolatedPositionMs,
   onSeek,
+  onDraggingChange,
   centerContent,
 }: SeekBarProps) {
   const styles = useStyles();
@@ -58,6 +60,7 @@ export function SeekBar({
     trackWidth,
     durationMs,
     onSeek: seekTo,
+    onDraggingChange,
   });
   const progress = useDerivedValue(() =>
     getProgressRatio(

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextProps } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { formatClockTime } from '@/core/format/formatDuration';
 import { spacing } from '@/theme/dimensions';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
+import { BarText } from './BarText';
 import { floorToSecond } from './floorToSecond';
 
 interface SeekBarTimesProps {
@@ -17,12 +16,11 @@ interface SeekBarTimesProps {
 /** Hidden from screen readers, which get both times from the slider's value. */
 function TimeText(textProps: TextProps) {
   return (
-    <AppText
+    <BarText
       aria-hidden
       variant="labelMedium"
       color="playerContentSecondary"
       tabular
-      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       {...textProps}
     />
   );

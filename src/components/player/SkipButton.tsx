@@ -6,6 +6,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/hooks/useServices';
 import type { QueueState } from '@/stores/queueStore';
 
+import { useHapticCommand } from './useHapticCommand';
+
 interface SkipButtonProps {
   direction: 'previous' | 'next';
   iconSize: number;
@@ -16,15 +18,12 @@ function selectHasNextEntry({ queue, repeatMode }: QueueState): boolean {
 }
 
 export function SkipButton({ direction, iconSize }: SkipButtonProps) {
-  const { queueStore, playbackController, platform } = useServices();
+  const { queueStore, playbackController } = useServices();
   const hasNextEntry = useStore(queueStore, selectHasNextEntry);
   const isNext = direction === 'next';
-
-  function skipTrack() {
-    platform.haptics.trigger('light');
-    if (isNext) playbackController.skipToNext();
-    else playbackController.skipToPrevious();
-  }
+  const skipTrack = useHapticCommand(
+    isNext ? playbackController.skipToNext : playbackController.skipToPrevious,
+  );
 
   return (
     <IconButton

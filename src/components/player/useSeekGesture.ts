@@ -13,10 +13,16 @@ interface SeekGestureOptions {
   trackWidth: number;
   durationMs: number;
   onSeek: (positionMs: number) => void;
+  onDraggingChange?: (isDragging: boolean) => void;
 }
 
 /** Seeks on a tap, or once at the end of a drag. Both positions are undefined outside a drag. */
-export function useSeekGesture({ trackWidth, durationMs, onSeek }: SeekGestureOptions) {
+export function useSeekGesture({
+  trackWidth,
+  durationMs,
+  onSeek,
+  onDraggingChange,
+}: SeekGestureOptions) {
   const animatedDragPositionMs = useSharedValue<number | undefined>(undefined);
   const [dragPositionMs, setDragPositionMs] = useState<number>();
 
@@ -25,15 +31,19 @@ export function useSeekGesture({ trackWidth, durationMs, onSeek }: SeekGestureOp
     return Math.round(getProgressRatio(x, trackWidth) * durationMs);
   };
 
-  const resetDrag = () => {
+  const startDrag = () => onDraggingChange?.(true);
+
+  const finishDrag = () => {
+    onDraggingChange?.(false);
     animatedDragPositionMs.set(undefined);
     setDragPositionMs(undefined);
   };
 
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .withTestId('seek-pan')
     .enabled(durationMs > 0)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(startDrag))
     .onUpdate(({ x }) => {
       const positionMs = getPositionMs(x);
       animatedDragPositionMs.set(positionMs);
@@ -41,14 +51,14 @@ export function useSeekGesture({ trackWidth, durationMs, onSeek }: SeekGestureOp
     })
     .onEnd(({ x }, isCompleted) => {
       if (isCompleted) scheduleOnRN(onSeek, getPositionMs(x));
-      scheduleOnRN(resetDrag);
+      scheduleOnRN(finishDrag);
     });
 
-  const tap = Gesture.Tap()
+  const tapGesture = Gesture.Tap()
     .withTestId('seek-tap')
     .enabled(durationMs > 0)
     .maxDistance(TAP_MAX_DISTANCE)
     .onStart(({ x }) => scheduleOnRN(onSeek, getPositionMs(x)));
 
-  return { gesture: Gesture.Race(pan, tap), dragPositionMs, animatedDragPositionMs };
+  return { gesture: Gesture.Race(panGesture, tapGesture), dragPositionMs, animatedDragPositionMs };
 }

@@ -7,14 +7,14 @@ type PlaylistNameFieldProps = Omit<ComponentProps<typeof TextField>, 'label' | '
 
 /** It sets no `maxLength`, which counts UTF-16 code units and would cut off valid names. */
 export function PlaylistNameField({ error, ...fieldProps }: PlaylistNameFieldProps) {
-  const length = getNameLength(fieldProps.value);
+  const nameLength = getNameLength(fieldProps.value);
   return (
     <TextField
       {...fieldProps}
       label="Name"
       returnKeyType="done"
-      counter={{ count: length, limit: MAX_NAME_LENGTH }}
-      error={length > MAX_NAME_LENGTH ? `Use ${MAX_NAME_LENGTH} characters or fewer` : error}
+      counter={{ count: nameLength, limit: MAX_NAME_LENGTH }}
+      error={nameLength > MAX_NAME_LENGTH ? `Use ${MAX_NAME_LENGTH} characters or fewer` : error}
     />
   );
 }

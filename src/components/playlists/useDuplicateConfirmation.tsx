@@ -18,34 +18,37 @@ interface PendingRequest extends AddRequest {
 function describeDuplicates({ trackIds, newTrackIds }: PendingRequest): string {
   if (trackIds.length === 1) return 'This track is already in the playlist.';
   if (newTrackIds.length === 0) return 'These tracks are already in the playlist.';
-  const count = trackIds.length - newTrackIds.length;
-  return `${formatCount(count, 'track')} ${count === 1 ? 'is' : 'are'} already in the playlist.`;
+  const duplicateCount = trackIds.length - newTrackIds.length;
+  return `${formatCount(duplicateCount, 'track')} ${duplicateCount === 1 ? 'is' : 'are'} already in the playlist.`;
 }
 
 /** `requestAdd` calls `onAdd` at once, unless `entries` hold one of the tracks: then `sheet` asks. */
 export function useDuplicateConfirmation() {
-  const [pending, setPending] = useState<PendingRequest>();
+  const [pendingRequest, setPendingRequest] = useState<PendingRequest>();
 
   function requestAdd(request: AddRequest) {
     const newTrackIds = getNewTrackIds(request.entries, request.trackIds);
     if (newTrackIds.length === request.trackIds.length) request.onAdd(newTrackIds);
-    else setPending({ ...request, newTrackIds });
+    else setPendingRequest({ ...request, newTrackIds });
   }
 
-  const sheet = pending && (
+  const sheet = pendingRequest && (
     <ConfirmationSheet
       visible
       title="Already added"
-      message={describeDuplicates(pending)}
+      message={describeDuplicates(pendingRequest)}
       confirmLabel="Add anyway"
       confirmVariant="filled"
-      onConfirm={() => pending.onAdd(pending.trackIds)}
+      onConfirm={() => pendingRequest.onAdd(pendingRequest.trackIds)}
       secondaryAction={
-        pending.newTrackIds.length > 0
-          ? { label: 'Skip duplicates', onPress: () => pending.onAdd(pending.newTrackIds) }
+        pendingRequest.newTrackIds.length > 0
+          ? {
+              label: 'Skip duplicates',
+              onPress: () => pendingRequest.onAdd(pendingRequest.newTrackIds),
+            }
           : undefined
       }
-      onClose={() => setPending(undefined)}
+      onClose={() => setPendingRequest(undefined)}
     />
   );
 

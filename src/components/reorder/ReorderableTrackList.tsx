@@ -7,8 +7,10 @@ import type { PlaylistEntry } from '@/core/playlists/playlist';
 import { motion } from '@/theme/effects';
 
 import { ReorderableTrackRow, type RowControls } from './ReorderableTrackRow';
+import { useDragCancellation } from './useDragCancellation';
 
-const DRAG_ACTIVATION_DISTANCE = 4;
+/** Activation cancels a press in any row, so this is not less than Android's touch slop. */
+const DRAG_ACTIVATION_DISTANCE = 8;
 /** In viewport heights. A removal renders every mounted row again, as their indexes change. */
 const RENDER_WINDOW_SIZE = 5;
 /** Disables the library's default fading and scaling of the dragged row. */
@@ -35,6 +37,7 @@ export function ReorderableTrackList({
 }: ReorderableTrackListProps) {
   const contentStyle = useListContentStyle();
   const data = useMemo(() => entries.slice(), [entries]);
+  const { cancellationCount, dragHandlers } = useDragCancellation(entries);
   // Only a vertical movement activates the drag, so that the back swipe keeps working.
   const panGesture = useMemo(
     () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
@@ -59,8 +62,9 @@ export function ReorderableTrackList({
   return (
     <ReorderableList
       // The library schedules one worklet per removed row. Remounting skips that for a cleared list.
-      key={entries.length === 0 ? 'empty' : 'filled'}
+      key={entries.length === 0 ? 'empty' : cancellationCount}
       {...listProps}
+      {...dragHandlers}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -16,7 +16,7 @@ function getHandle(title) {
   return screen.getByRole('button', { name: `Reorder ${title}` });
 }
 
-function getDiscardQuestion() {
+function getDiscardConfirmation() {
   return screen.getByRole('heading', { name: 'Discard changes?' });
 }
 
@@ -145,7 +145,7 @@ describe('leaving', () => {
     expect(screen.getByRole('button', { name: 'Play all' })).toBeOnTheScreen();
   });
 
-  test('is called off by Keep editing, which keeps the draft', async () => {
+  test('is cancelled by Keep editing, which keeps the draft', async () => {
     await renderEditor();
     await enterPlaylistName('Night drive');
 
@@ -163,7 +163,7 @@ describe('leaving', () => {
 
     await actAndFlush(handleNavigatorBack);
 
-    expect(getDiscardQuestion()).toBeOnTheScreen();
+    expect(getDiscardConfirmation()).toBeOnTheScreen();
   });
 
   test('by the swipe asks first', async () => {
@@ -175,7 +175,7 @@ describe('leaving', () => {
       nativeScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }),
     );
 
-    expect(getDiscardQuestion()).toBeOnTheScreen();
+    expect(getDiscardConfirmation()).toBeOnTheScreen();
   });
 });
 

@@ -7,7 +7,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useSetPlayerView } from '@/hooks/useSetPlayerView';
 import { motion } from '@/theme/effects';
 
-const ACTIVATION_DISTANCE = 12;
+// The pager takes the touch after about 10 pt on iOS and 16 dp on Android.
+const ACTIVATION_DISTANCE = 8;
 const CLOSE_DISTANCE = 120;
 const FLING_DISTANCE = 48;
 const FLING_VELOCITY = 900;
@@ -28,7 +29,7 @@ export function DragToCloseArea(viewProps: ViewProps) {
   const setPlayerView = useSetPlayerView();
   if (!dragOffset) throw new Error('DragToCloseArea was rendered outside DragOffsetContext');
 
-  const dragDown = Gesture.Pan()
+  const dragGesture = Gesture.Pan()
     .withTestId('player-drag')
     .activeOffsetY(ACTIVATION_DISTANCE)
     .failOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -42,7 +43,7 @@ export function DragToCloseArea(viewProps: ViewProps) {
     });
 
   return (
-    <GestureDetector gesture={dragDown}>
+    <GestureDetector gesture={dragGesture}>
       <View {...viewProps} />
     </GestureDetector>
   );

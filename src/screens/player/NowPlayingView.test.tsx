@@ -80,7 +80,7 @@ describe('current track', () => {
 });
 
 describe('transport', () => {
-  test('pauses the sound', async () => {
+  test('pauses playback', async () => {
     const { platform } = await renderPlayer();
 
     await pressButton('Pause');
@@ -97,14 +97,21 @@ describe('transport', () => {
     expect(getButton('Pause')).toBeBusy();
   });
 
-  test('skips to the next track with a haptic effect', async () => {
+  test('skips to the next track', async () => {
     const app = await renderPlayer();
 
     await pressButton('Next track');
 
     expect(screen.getByRole('heading', { name: 'Song 2' })).toBeOnTheScreen();
     expect(getAudibleMedia(app)).toBe('content://media/audio/2');
-    expect(app.platform.haptics.trigger).toHaveBeenCalledWith('light');
+  });
+
+  test('triggers a haptic effect on a skip', async () => {
+    const { platform } = await renderPlayer();
+
+    await pressButton('Next track');
+
+    expect(platform.haptics.trigger).toHaveBeenCalledWith('light');
   });
 
   test('disables Next on the last track until repeat is on', async () => {

@@ -1,28 +1,21 @@
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import { StyleSheet, View } from 'react-native';
 
+import { BarText } from '@/components/player/BarText';
 import { usePlaybackError } from '@/components/player/usePlaybackError';
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { InlineAction } from '@/components/ui/InlineAction';
 import { useCurrentLyricText } from '@/hooks/useCurrentLyricText';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 const ICON_SIZE = 16;
 
 function StatusText({ children }: { children: string }) {
   return (
-    <AppText
-      variant="titleSmall"
-      color="playerContentPrimary"
-      numberOfLines={1}
-      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      style={layoutStyles.fill}
-    >
+    <BarText variant="titleSmall" color="playerContentPrimary" style={layoutStyles.fill}>
       {children}
-    </AppText>
+    </BarText>
   );
 }
 

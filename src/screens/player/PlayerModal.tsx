@@ -19,8 +19,8 @@ interface PlayerModalProps {
   children: ReactNode;
 }
 
-/** Takes over the status bar and Back, and hides the keyboard. */
-function SystemInterface({ onBack }: Pick<PlayerModalProps, 'onBack'>) {
+/** Sets the status bar style, handles Back and dismisses the keyboard. */
+function SystemUiOverrides({ onBack }: Pick<PlayerModalProps, 'onBack'>) {
   useAndroidBackHandler(onBack);
   useEffect(() => Keyboard.dismiss(), []);
   return <StatusBar animated barStyle="light-content" />;
@@ -39,7 +39,7 @@ export function PlayerModal({ isOpen, onBack, onClosed, background, children }: 
       onAccessibilityEscape={onBack}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing, transitionStyle]}
     >
-      {isOpen && <SystemInterface onBack={onBack} />}
+      {isOpen && <SystemUiOverrides onBack={onBack} />}
       {background}
       <DragOffsetContext value={dragOffset}>
         <View style={[layoutStyles.fill, { marginLeft, marginRight }]}>{children}</View>

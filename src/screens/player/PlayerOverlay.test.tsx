@@ -55,13 +55,20 @@ describe('mini player', () => {
     expect(isPlayerOpen()).toBe(true);
   });
 
-  test('shows the lyric line while playing and the artist while paused', async () => {
+  test('shows the lyric line while playing', async () => {
     const { platform } = await renderPlayer({ playerView: 'closed', arrange: addLyrics });
 
     await actAndFlush(() => platform.audioPlayer.advancePlayback(11_000));
+
     expect(queryButton(/^Now playing/)).toHaveTextContent(/One$/);
+  });
+
+  test('replaces the lyric line with the artist while paused', async () => {
+    const { platform } = await renderPlayer({ playerView: 'closed', arrange: addLyrics });
+    await actAndFlush(() => platform.audioPlayer.advancePlayback(11_000));
 
     await pressButton('Pause');
+
     expect(queryButton(/^Now playing/)).toHaveTextContent(/The Paper Terraces$/);
   });
 

@@ -56,7 +56,7 @@ test('an empty playlist offers to add tracks', async () => {
   expect(screen.getByRole('button', { name: /^Song 2/ })).toBeOnTheScreen();
 });
 
-test('the picker keeps its selection when the duplicate question is cancelled', async () => {
+test('the picker keeps its selection when the duplicate confirmation is cancelled', async () => {
   await renderPlaylist(['device:1']);
   await pressButton('Add tracks');
   await toggleTrack('Song 1');
@@ -106,11 +106,11 @@ describe('Add to playlist', () => {
     ['Add anyway', ['device:1', 'device:1', 'device:2']],
     ['Skip duplicates', ['device:1', 'device:2']],
     ['Cancel', ['device:1']],
-  ])('asks about a duplicate, and obeys "%s"', async (answer, expectedTrackIds) => {
+  ])('applies "%s" to a duplicate', async (buttonName, expectedTrackIds) => {
     const app = await openAddToPlaylist(['device:1']);
     await pressButton(/^Playlist: Sunday/);
 
-    await pressButton(answer);
+    await pressButton(buttonName);
 
     expect(getPlaylists(app).Sunday).toEqual(expectedTrackIds);
   });

@@ -18,7 +18,7 @@ function renderPlaylists(options = {}) {
   return renderApp({ route: 'Playlists', audioItems: [...DEVICE_SONGS, NEW_SONG], ...options });
 }
 
-async function createDrive() {
+async function createDrivePlaylist() {
   await pressButton('New playlist');
   await enterPlaylistName('Drive');
   await pressButton('Create');
@@ -50,7 +50,7 @@ describe('creating a playlist', () => {
 
   test('adds the picked tracks in the order of their selection', async () => {
     const app = await renderPlaylists();
-    await createDrive();
+    await createDrivePlaylist();
 
     await toggleTrack('Song 3');
     await toggleTrack('Song 1');
@@ -92,7 +92,7 @@ describe('creating a playlist', () => {
 describe('the track picker', () => {
   test('lists only the tracks that match the query', async () => {
     await renderPlaylists();
-    await createDrive();
+    await createDrivePlaylist();
 
     await enterQuery('song 2');
 
@@ -101,7 +101,7 @@ describe('the track picker', () => {
 
   test('keeps a selection that the query hides', async () => {
     const app = await renderPlaylists();
-    await createDrive();
+    await createDrivePlaylist();
     await toggleTrack('Song 1');
 
     await enterQuery('polka');
@@ -112,7 +112,7 @@ describe('the track picker', () => {
 
   test('deselects a track on the second press', async () => {
     await renderPlaylists();
-    await createDrive();
+    await createDrivePlaylist();
 
     await toggleTrack('Song 1');
     await toggleTrack('Song 1');
@@ -122,7 +122,7 @@ describe('the track picker', () => {
 
   test('lists the device tracks once music access is allowed', async () => {
     await renderPlaylists({ musicPermission: 'undetermined' });
-    await createDrive();
+    await createDrivePlaylist();
 
     await pressButton('Allow music access');
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,8 +27,11 @@ export function FullScreenControls({ heading }: { heading: ReactNode }) {
   const { videoStore, platform } = useServices();
   const { Gradient } = platform.components;
   const isPlaying = useStore(videoStore, (state) => state.status === 'ready' && state.isPlaying);
-  const { isVisible, toggleControls, togglePinnedControls, touchHandlers } =
-    useControlsVisibility(isPlaying);
+  // The seek gesture cancels the touch that `touchHandlers` track.
+  const [isSeeking, setIsSeeking] = useState(false);
+  const { isVisible, toggleControls, togglePinnedControls, touchHandlers } = useControlsVisibility(
+    isPlaying && !isSeeking,
+  );
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isVisible ? 1 : 0, FADE_TIMING),
   }));
@@ -63,7 +66,7 @@ export function FullScreenControls({ heading }: { heading: ReactNode }) {
           <View style={layoutStyles.fill}>{heading}</View>
         </View>
         <VideoTransport />
-        <VideoSeekBar />
+        <VideoSeekBar onDraggingChange={setIsSeeking} />
       </Animated.View>
     </View>
   );

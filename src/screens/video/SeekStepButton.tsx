@@ -2,6 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet } from 'react-native';
 
+import { useHapticCommand } from '@/components/player/useHapticCommand';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -18,19 +19,15 @@ const DIRECTIONS = {
 };
 
 export function SeekStepButton({ direction }: { direction: keyof typeof DIRECTIONS }) {
-  const { videoController, platform } = useServices();
+  const { videoController } = useServices();
   const { icon, label, offsetMs } = DIRECTIONS[direction];
-
-  function handlePress() {
-    platform.haptics.trigger('light');
-    videoController.seekBy(offsetMs);
-  }
+  const seekByStep = useHapticCommand(() => videoController.seekBy(offsetMs));
 
   return (
     <PressableScale
       aria-label={`${label} ${STEP_SECONDS} seconds`}
       pressedScale={motion.scales.pressedRound}
-      onPress={handlePress}
+      onPress={seekByStep}
       style={[styles.button, layoutStyles.centerChildren]}
     >
       <Icon icon={icon} size={ICON_SIZE} color="playerContentPrimary" />

@@ -13,7 +13,7 @@ import { VideoAppBar } from './VideoAppBar';
 export function VideoFailure({ clip }: { clip: Track | undefined }) {
   const navigation = useNavigation<ScreenProps<'Video'>['navigation']>();
   const { videoController } = useServices();
-  const remedy =
+  const recoveryProps =
     clip?.availability === 'playable'
       ? {
           message: 'Your download is still on this phone.',
@@ -28,7 +28,7 @@ export function VideoFailure({ clip }: { clip: Track | undefined }) {
     <>
       <VideoAppBar clip={clip} />
       <ScreenScrollView>
-        <StatusView kind="error" icon={VideoOff} title="Can't play this video" {...remedy} />
+        <StatusView kind="error" icon={VideoOff} title="Can't play this video" {...recoveryProps} />
       </ScreenScrollView>
     </>
   );

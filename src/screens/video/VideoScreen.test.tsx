@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { downloadProduct } from '@test/downloads';
 import { buildClip, corruptContainer, deferDecryptions } from '@test/playback';
@@ -145,6 +146,16 @@ describe('in full screen', () => {
     await advanceTimers(3_000);
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  test('keeps the controls while the seek bar is dragged', async () => {
+    await renderVideoScreen();
+    await pressButton('Full screen');
+    await actAndFlush(getByGestureTestId('seek-pan').handlers.onStart);
+
+    await advanceTimers(3_000);
+
+    expect(screen.getByLabelText('Playback position')).toBeOnTheScreen();
   });
 
   test('keeps the controls that a screen reader asked for', async () => {

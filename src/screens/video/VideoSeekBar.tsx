@@ -4,7 +4,11 @@ import { FormatBadge } from '@/components/downloads/FormatBadge';
 import { SeekBar } from '@/components/player/SeekBar';
 import { useServices } from '@/hooks/useServices';
 
-export function VideoSeekBar() {
+interface VideoSeekBarProps {
+  onDraggingChange?: (isDragging: boolean) => void;
+}
+
+export function VideoSeekBar({ onDraggingChange }: VideoSeekBarProps) {
   const { videoStore, videoController } = useServices();
   const { positionMs, durationMs } = useStore(videoStore);
 
@@ -13,6 +17,7 @@ export function VideoSeekBar() {
       positionMs={positionMs}
       durationMs={durationMs}
       onSeek={videoController.seekTo}
+      onDraggingChange={onDraggingChange}
       centerContent={<FormatBadge format={{ quality: 'video' }} onPlayer />}
     />
   );

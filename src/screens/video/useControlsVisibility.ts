@@ -2,17 +2,17 @@ import { useEffect, useState } from 'react';
 
 const HIDE_DELAY_MS = 3_000;
 
-/** Hides the controls of a playing clip once they have not been touched for `HIDE_DELAY_MS`. */
-export function useControlsVisibility(isPlaying: boolean) {
+/** While `canHide` is true, hides the controls `HIDE_DELAY_MS` after the last touch. */
+export function useControlsVisibility(canHide: boolean) {
   const [mode, setMode] = useState<'timed' | 'pinned' | 'hidden'>('timed');
   const [isTouched, setIsTouched] = useState(false);
-  if (!isPlaying && mode === 'hidden') setMode('timed');
+  if (!canHide && mode === 'hidden') setMode('timed');
 
   useEffect(() => {
-    if (!isPlaying || isTouched || mode !== 'timed') return;
+    if (!canHide || isTouched || mode !== 'timed') return;
     const timeoutId = setTimeout(() => setMode('hidden'), HIDE_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [isPlaying, isTouched, mode]);
+  }, [canHide, isTouched, mode]);
 
   return {
     isVisible: mode !== 'hidden',

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
+import { useHapticCommand } from '@/components/player/useHapticCommand';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlatform } from '@/hooks/usePlatform';
 import { createThemedStyles } from '@/theme/createThemedStyles';
 
 const DOT_SIZE = 4;
@@ -18,12 +18,7 @@ interface ModeButtonProps {
 /** Shuffle or repeat. A dot marks the active state, so that it does not depend on color alone. */
 export function ModeButton({ icon, label, isActive, onPress }: ModeButtonProps) {
   const styles = useStyles();
-  const { haptics } = usePlatform();
-
-  function handlePress() {
-    haptics.trigger('light');
-    onPress();
-  }
+  const handlePress = useHapticCommand(onPress);
 
   return (
     <View style={styles.container}>

@@ -7,19 +7,19 @@ import { useLyricTime } from './LyricTimeProvider';
 
 const DOT_SIZE = 12;
 const FADE_MS = 120;
-/** How long before the line each dot has gone out, from left to right. */
+/** How long before the line each dot has faded out, from left to right. */
 const LEAD_TIMES_MS = [0, 1_000, 2_000];
 
 function CountInDot({ endMs }: { endMs: number }) {
   const styles = useStyles();
   const lyricTimeMs = useLyricTime();
-  const lightStyle = useAnimatedStyle(() => ({
+  const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(lyricTimeMs.get(), [endMs - FADE_MS, endMs], [1, 0], Extrapolation.CLAMP),
   }));
 
   return (
     <View style={styles.dot}>
-      <Animated.View testID="count-in-dot" style={[styles.dot, styles.light, lightStyle]} />
+      <Animated.View testID="count-in-dot" style={[styles.dot, styles.activeDot, fadeStyle]} />
     </View>
   );
 }
@@ -49,5 +49,5 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.playerOutline,
   },
-  light: { backgroundColor: colors.accentContent },
+  activeDot: { backgroundColor: colors.accentContent },
 }));

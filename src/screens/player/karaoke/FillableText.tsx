@@ -3,49 +3,55 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TimelineLine } from '@/core/lyrics/lyricsTimeline';
 import type { Phrase } from '@/core/lyrics/splitIntoPhrases';
-import { buildFillPhrases } from '@/core/lyrics/wordFill';
+import { buildFillPhrases, type FillSegment } from '@/core/lyrics/wordFill';
 import { LyricText, type LyricTextFormat } from '@/screens/player/lyrics/LyricText';
 
 import { SegmentFill } from './SegmentFill';
 
 const SPACE_WIDTH_RATIO = 0.23;
 
-interface FillableTextProps {
-  line: TimelineLine;
+type FillPhrase = Phrase<FillSegment>;
+
+interface FillOptions {
   format: LyricTextFormat;
   showsFill: boolean;
 }
 
-/** Half of a space on each side of a word keeps every row centered, wherever it breaks. */
-function getSpacing(phrases: Phrase<unknown>[], phraseIndex: number, fontSize: number) {
-  const halfSpaceWidth = (fontSize * SPACE_WIDTH_RATIO) / 2;
-  // The first and the last phrase mirror their inner side.
-  const hasSpaceBefore = phrases[Math.max(phraseIndex - 1, 0)]?.hasTrailingSpace;
-  const hasSpaceAfter = phrases[Math.min(phraseIndex, phrases.length - 2)]?.hasTrailingSpace;
-  return {
-    paddingLeft: hasSpaceBefore ? halfSpaceWidth : 0,
-    paddingRight: hasSpaceAfter ? halfSpaceWidth : 0,
-  };
+function splitAtSpaces(phrases: FillPhrase[]): FillPhrase[][] {
+  const phraseGroups: FillPhrase[][] = [[]];
+  for (const phrase of phrases) {
+    phraseGroups.at(-1)?.push(phrase);
+    if (phrase.hasTrailingSpace) phraseGroups.push([]);
+  }
+  return phraseGroups;
+}
+
+function FillablePhrase({ phrase, format, showsFill }: FillOptions & { phrase: FillPhrase }) {
+  return (
+    <View style={styles.wrappingRow}>
+      {phrase.segments.map((segment, segmentIndex) => (
+        <View key={segmentIndex} style={styles.segment}>
+          <LyricText {...format} style={styles.text}>
+            {segment.text}
+          </LyricText>
+          {showsFill && <SegmentFill segment={segment} format={format} />}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /** Lays a line out as one view per segment, so that each can be covered by its own fill. */
-export function FillableText({ line, format, showsFill }: FillableTextProps) {
-  const phrases = useMemo(() => buildFillPhrases(line), [line]);
+export function FillableText({ line, ...fillOptions }: FillOptions & { line: TimelineLine }) {
+  const phraseGroups = useMemo(() => splitAtSpaces(buildFillPhrases(line)), [line]);
+  const columnGap = fillOptions.format.fontSize * SPACE_WIDTH_RATIO;
 
   return (
-    <View style={styles.wrappingRow}>
-      {phrases.map(({ segments }, phraseIndex) => (
-        <View
-          key={phraseIndex}
-          style={[styles.wrappingRow, getSpacing(phrases, phraseIndex, format.fontSize)]}
-        >
-          {segments.map((segment, segmentIndex) => (
-            <View key={segmentIndex} style={styles.segment}>
-              <LyricText {...format} style={styles.text}>
-                {segment.text}
-              </LyricText>
-              {showsFill && <SegmentFill segment={segment} format={format} />}
-            </View>
+    <View style={[styles.wrappingRow, { columnGap }]}>
+      {phraseGroups.map((phrases, groupIndex) => (
+        <View key={groupIndex} style={styles.wrappingRow}>
+          {phrases.map((phrase, phraseIndex) => (
+            <FillablePhrase key={phraseIndex} {...fillOptions} phrase={phrase} />
           ))}
         </View>
       ))}
@@ -54,12 +60,13 @@ export function FillableText({ line, format, showsFill }: FillableTextProps) {
 }
 
 const styles = StyleSheet.create({
+  // With padding, a margin or a percentage, a rounding error in Yoga wraps the row's last child.
   wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    maxWidth: '100%',
+    flexShrink: 1,
   },
-  segment: { maxWidth: '100%' },
+  segment: { flexShrink: 1 },
   text: { textAlign: 'left' },
 });

@@ -3,49 +3,41 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BarText } from '@/components/player/BarText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentTrack } from '@/hooks/useCurrentTrack';
-import { useServices } from '@/hooks/useServices';
+import { useSetPlayerView } from '@/hooks/useSetPlayerView';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { KaraokeMenu } from './KaraokeMenu';
-
-const BAR_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
 
 /** Two texts, so that a long title is truncated and the notice is not. */
 function Subtitle() {
   const track = useCurrentTrack();
   return (
     <View accessible style={styles.subtitle}>
-      <AppText
-        {...BAR_TEXT_PROPS}
-        variant="labelMedium"
-        color="playerContentSecondary"
-        style={styles.trackTitle}
-      >
+      <BarText variant="labelMedium" color="playerContentSecondary" style={styles.trackTitle}>
         {track?.title}
-      </AppText>
-      <AppText {...BAR_TEXT_PROPS} variant="labelMedium" color="playerContentSecondary">
+      </BarText>
+      <BarText variant="labelMedium" color="playerContentSecondary" style={styles.notice}>
         {track && '\u00a0· '}Screen stays on
-      </AppText>
+      </BarText>
     </View>
   );
 }
 
 export function KaraokeAppBar() {
-  const { setPlayerView } = useServices().playerViewStore.getState();
+  const setPlayerView = useSetPlayerView();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   return (
     <View style={styles.bar}>
       <IconButton icon={X} label="Close karaoke mode" onPress={() => setPlayerView('lyrics')} />
       <View style={layoutStyles.fill}>
-        <AppText {...BAR_TEXT_PROPS} role="heading" variant="labelLarge" centered>
+        <BarText role="heading" variant="labelLarge" centered>
           Karaoke mode
-        </AppText>
+        </BarText>
         <Subtitle />
       </View>
       <IconButton
@@ -67,4 +59,5 @@ const styles = StyleSheet.create({
   },
   subtitle: { flexDirection: 'row', justifyContent: 'center' },
   trackTitle: { flexShrink: 1 },
+  notice: { flexShrink: 0 },
 });

@@ -1,30 +1,30 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PlaybackButton } from '@/components/player/PlaybackButton';
 import { PlaybackSeekBar } from '@/components/player/PlaybackSeekBar';
 import { PLAY_BUTTON_SIZES } from '@/components/player/PlayButton';
+import { useHapticCommand } from '@/components/player/useHapticCommand';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/hooks/useServices';
+import { PlaybackStatusLine } from '@/screens/player/PlaybackStatusLine';
 import { spacing } from '@/theme/dimensions';
 
 import { PracticeControls } from './PracticeControls';
 
-export function KaraokeControls({ style }: { style: StyleProp<ViewStyle> }) {
-  const { lyricsStore, karaokeController, platform } = useServices();
+export function KaraokeControls({ width }: { width: number }) {
+  const { lyricsStore, karaokeController } = useServices();
   const isSynced = useStore(lyricsStore, (state) => state.timeline.isSynced);
-
-  function runWithHaptics(command: () => void) {
-    platform.haptics.trigger('light');
-    command();
-  }
+  const restartLine = useHapticCommand(karaokeController.restartLine);
+  const skipToNextLine = useHapticCommand(karaokeController.skipToNextLine);
 
   return (
-    <View style={style}>
-      <PracticeControls isSynced={isSynced} />
+    <View style={[styles.controls, { width }]}>
+      <PracticeControls width={width} isSynced={isSynced} />
       <View style={styles.seekBar}>
+        <PlaybackStatusLine />
         <PlaybackSeekBar />
       </View>
       <View style={styles.transport}>
@@ -32,14 +32,14 @@ export function KaraokeControls({ style }: { style: StyleProp<ViewStyle> }) {
           icon={RotateCcw}
           label="Restart line"
           disabled={!isSynced}
-          onPress={() => runWithHaptics(karaokeController.restartLine)}
+          onPress={restartLine}
         />
         <PlaybackButton size={PLAY_BUTTON_SIZES.medium} />
         <IconButton
           icon={ChevronsRight}
           label="Next line"
           disabled={!isSynced}
-          onPress={() => runWithHaptics(karaokeController.skipToNextLine)}
+          onPress={skipToNextLine}
         />
       </View>
     </View>
@@ -47,6 +47,7 @@ export function KaraokeControls({ style }: { style: StyleProp<ViewStyle> }) {
 }
 
 const styles = StyleSheet.create({
+  controls: { alignSelf: 'center', paddingTop: spacing[12] },
   seekBar: { paddingHorizontal: spacing.playerMargin, paddingTop: spacing[2] },
   transport: {
     flexDirection: 'row',

@@ -22,8 +22,8 @@ import { KARAOKE_TEXT_SCALE, useKaraokeFormat } from './useKaraokeFormat';
 const SCALE_TIMING = { duration: motion.durationsMs.lyricHighlight };
 
 /**
- * Every line is laid out at the enlarged size and scaled down while out of focus, so its words stay
- * on the rows on which the singer has already read them.
+ * Every line is laid out at the enlarged size and scaled down while out of focus, so its line
+ * breaks do not change when it gains the focus.
  */
 export const KaraokeLine = memo(function KaraokeLine({
   line,

@@ -22,7 +22,7 @@ export function KaraokeLyrics() {
         <LyricsContent
           format={format}
           LineComponent={KaraokeLine}
-          // A line must not move away from under the finger that is about to select it.
+          // A scroll would move the line that the user is about to select.
           isAutoScrollEnabled={!isSelecting}
         />
       </LyricTimeProvider>

@@ -1,26 +1,31 @@
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePlayerLayout } from '@/screens/player/layouts/usePlayerLayout';
-import { sizes, spacing } from '@/theme/dimensions';
+import { sizes } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 import { KaraokeAppBar } from './KaraokeAppBar';
 import { KaraokeControls } from './KaraokeControls';
 import { KaraokeLyrics } from './KaraokeLyrics';
 
-const SIDE_CONTROLS_WIDTH = 370;
+const SIDE_CONTROLS_MIN_WIDTH = 310;
+const SIDE_CONTROLS_MAX_WIDTH = 390;
 
 export function KaraokeView() {
   const insets = useSafeAreaInsets();
-  const { isPhoneLandscape, paddingBottom } = usePlayerLayout();
+  const { isPhoneLandscape, safeWidth, paddingBottom } = usePlayerLayout();
+  const controlsWidth = isPhoneLandscape
+    ? clamp(safeWidth / 2, SIDE_CONTROLS_MIN_WIDTH, SIDE_CONTROLS_MAX_WIDTH)
+    : Math.min(safeWidth, sizes.dialogWidth);
 
   return (
     <View style={[layoutStyles.fill, { paddingTop: insets.top, paddingBottom }]}>
       <KaraokeAppBar />
       <View style={[layoutStyles.fill, isPhoneLandscape && styles.sideBySide]}>
         <KaraokeLyrics />
-        <KaraokeControls style={isPhoneLandscape ? styles.sideControls : styles.bottomControls} />
+        <KaraokeControls width={controlsWidth} />
       </View>
     </View>
   );
@@ -28,11 +33,4 @@ export function KaraokeView() {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
-  sideControls: { alignSelf: 'center', width: SIDE_CONTROLS_WIDTH },
-  bottomControls: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.dialogWidth,
-    paddingTop: spacing[12],
-  },
 });

@@ -1,12 +1,12 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
+import { BarText } from '@/components/player/BarText';
+import { useHapticCommand } from '@/components/player/useHapticCommand';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import type { LineLoop } from '@/core/lyrics/lineLoop';
 import { useServices } from '@/hooks/useServices';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { PracticeTile } from './PracticeTile';
 
@@ -20,15 +20,11 @@ const VALUE_TEXTS: Record<LineLoop['phase'], string> = {
 };
 
 export function LoopButton({ compact }: { compact: boolean }) {
-  const { karaokeStore, karaokeController, platform } = useServices();
+  const { karaokeStore, karaokeController } = useServices();
   const phase = useStore(karaokeStore, (state) => state.loop.phase);
   const isOn = phase !== 'off';
   const color = isOn ? 'onAccentSolid' : 'playerContentPrimary';
-
-  function toggleLoop() {
-    platform.haptics.trigger('light');
-    karaokeController.toggleLoop();
-  }
+  const toggleLoop = useHapticCommand(karaokeController.toggleLoop);
 
   return (
     <PressableScale
@@ -39,9 +35,9 @@ export function LoopButton({ compact }: { compact: boolean }) {
     >
       <PracticeTile title="Loop" highlighted={isOn}>
         {!compact && <Icon icon={Repeat} size={ICON_SIZE} color={color} />}
-        <AppText variant="titleSmall" color={color} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <BarText variant="titleSmall" color={color}>
           {VALUE_TEXTS[phase]}
-        </AppText>
+        </BarText>
       </PracticeTile>
     </PressableScale>
   );

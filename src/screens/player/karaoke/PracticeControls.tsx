@@ -5,7 +5,6 @@ import { Stepper } from '@/components/ui/Stepper';
 import { useServices } from '@/hooks/useServices';
 import { LYRIC_OFFSET_RANGE_MS, selectOffsetMs } from '@/stores/lyricsStore';
 import { spacing } from '@/theme/dimensions';
-import { layoutStyles } from '@/theme/layoutStyles';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { LoopButton } from './LoopButton';
@@ -13,7 +12,10 @@ import { PracticeTile } from './PracticeTile';
 
 const RATE_RANGE = { minimum: 0.5, maximum: 1.5, step: 0.1 };
 const STEPPER_MAX_WIDTH = 160;
-const OFFSET_TILE_MIN_WIDTH = 118;
+const STEPPER_TILE_WIDTH = 118;
+// The widths that the row needs with its full margins, for each size of the loop button.
+const REGULAR_ROW_WIDTH = 390;
+const COMPACT_ROW_WIDTH = 360;
 
 function formatOffset(offsetMs: number): string {
   const secondsText = `${(Math.abs(offsetMs) / 1000).toFixed(1)} s`;
@@ -25,7 +27,7 @@ function SpeedControl() {
   const { playbackStore, playbackController } = useServices();
   const rate = useStore(playbackStore, (state) => state.rate);
   return (
-    <PracticeTile title="Speed" style={layoutStyles.fill}>
+    <PracticeTile title="Speed" style={styles.speedTile}>
       <Stepper
         {...RATE_RANGE}
         label="speed"
@@ -56,12 +58,12 @@ function OffsetControl() {
 }
 
 /** The loop and the offset need line times. The speed stays, since it carries over between tracks. */
-export function PracticeControls({ isSynced }: { isSynced: boolean }) {
-  const { isNarrow, fontScale } = useWindowLayout();
+export function PracticeControls({ width, isSynced }: { width: number; isSynced: boolean }) {
+  const { fontScale } = useWindowLayout();
   return (
-    <View style={[styles.controls, isNarrow && styles.narrowControls]}>
+    <View style={[styles.controls, width < COMPACT_ROW_WIDTH && styles.narrowControls]}>
       <SpeedControl />
-      {isSynced && <LoopButton compact={isNarrow || fontScale > 1} />}
+      {isSynced && <LoopButton compact={width < REGULAR_ROW_WIDTH || fontScale > 1} />}
       {isSynced && <OffsetControl />}
     </View>
   );
@@ -70,6 +72,8 @@ export function PracticeControls({ isSynced }: { isSynced: boolean }) {
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: spacing[8], paddingHorizontal: spacing.playerMargin },
   narrowControls: { gap: spacing[6], paddingHorizontal: spacing[8] },
-  offsetTile: { flex: 1, minWidth: OFFSET_TILE_MIN_WIDTH },
+  // Yoga adds the free space to `minWidth`, so equal tiles need an equal `flexBasis` instead.
+  speedTile: { flexGrow: 1, flexShrink: 1, flexBasis: STEPPER_TILE_WIDTH },
+  offsetTile: { flexGrow: 1, flexBasis: STEPPER_TILE_WIDTH },
   stepper: { flex: 1, maxWidth: STEPPER_MAX_WIDTH },
 });

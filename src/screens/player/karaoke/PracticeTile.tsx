@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { BarText } from '@/components/player/BarText';
 import { createThemedStyles } from '@/theme/createThemedStyles';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 const TILE_HEIGHT = 64;
 const CONTENT_HEIGHT = 32;
@@ -19,14 +18,13 @@ export function PracticeTile({ title, highlighted, style, children }: PracticeTi
   const styles = useStyles();
   return (
     <View style={[styles.tile, highlighted && styles.highlighted, style]}>
-      <AppText
+      <BarText
         variant="overline"
         color={highlighted ? 'onAccentSolid' : 'playerContentSecondary'}
         centered
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       >
         {title}
-      </AppText>
+      </BarText>
       <View style={styles.content}>{children}</View>
     </View>
   );

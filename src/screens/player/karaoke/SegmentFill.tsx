@@ -24,14 +24,14 @@ export function SegmentFill({
   const styles = useStyles();
   const { text, characterRanges } = segment;
   const lyricTimeMs = useLyricTime();
-  const unsungPercent = useDerivedValue(
+  const unfilledPercent = useDerivedValue(
     () => 100 * (1 - getFillRatio(characterRanges, lyricTimeMs.get())),
   );
   const clipStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${-unsungPercent.get()}%` }],
+    transform: [{ translateX: `${-unfilledPercent.get()}%` }],
   }));
   const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${unsungPercent.get()}%` }],
+    transform: [{ translateX: `${unfilledPercent.get()}%` }],
   }));
 
   return (

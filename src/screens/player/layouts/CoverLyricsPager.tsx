@@ -31,6 +31,8 @@ export function CoverLyricsPager({ showsLyrics, width, ...pages }: CoverLyricsPa
       lazy
       animationEnabled={!isMotionReduced}
       overScrollMode="never"
+      // On Android, any scroll event of the pager would dismiss the keyboard of a sheet above it.
+      keyboardDismissMode="none"
       renderTabBar={() => null}
       renderScene={({ route }) => pages[route.key]}
       onIndexChange={handleIndexChange}

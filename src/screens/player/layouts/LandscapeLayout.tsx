@@ -16,7 +16,7 @@ import { usePlayerLayout } from './usePlayerLayout';
 
 const PAGER_WIDTH_RATIO = 0.46;
 
-/** A phone on its side: the cover or the lyrics on the left, the controls on the right. */
+/** A phone in landscape: the cover or the lyrics on the left, the controls on the right. */
 export function LandscapeLayout({ showsLyrics }: { showsLyrics: boolean }) {
   const { safeWidth, paddingBottom } = usePlayerLayout();
   const pagerWidth = Math.round(safeWidth * PAGER_WIDTH_RATIO);

@@ -38,10 +38,15 @@ function EdgeFadeCell({ ref, style, onLayout, children }: EdgeFadeCellProps) {
     if (!viewport) return { opacity: 1 };
     const topInViewport = viewport.paddingTop + top - viewport.scrollOffset.get();
     // How far the cell reaches into the viewport from the nearer edge.
-    const depth = Math.min(topInViewport + cellHeight.get(), viewport.height - topInViewport);
-    const opaqueDepth = Math.min(cellHeight.get() + EDGE_FADE_INSET, viewport.height / 3);
+    const overlap = Math.min(topInViewport + cellHeight.get(), viewport.height - topInViewport);
+    const opaqueOverlap = Math.min(cellHeight.get() + EDGE_FADE_INSET, viewport.height / 3);
     return {
-      opacity: interpolate(depth, [opaqueDepth / 2, opaqueDepth], [0, 1], Extrapolation.CLAMP),
+      opacity: interpolate(
+        overlap,
+        [opaqueOverlap / 2, opaqueOverlap],
+        [0, 1],
+        Extrapolation.CLAMP,
+      ),
     };
   });
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
+import { BarText } from '@/components/player/BarText';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
-import { BAR_MAX_FONT_SCALE, typography } from '@/theme/typography';
+import { typography } from '@/theme/typography';
 
 const LINE_COUNT = 3;
 const LINE_GAP = spacing[14];
@@ -18,7 +18,7 @@ export function LyricsPreview() {
   return (
     <View style={styles.preview}>
       {lines.map((line, index) => (
-        <AppText
+        <BarText
           key={firstIndex + index}
           variant="titleLarge"
           color={
@@ -26,16 +26,14 @@ export function LyricsPreview() {
               ? 'playerContentPrimary'
               : 'playerContentInactive'
           }
-          numberOfLines={1}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >
           {line.text}
-        </AppText>
+        </BarText>
       ))}
       {lines.length === 0 && status !== 'loading' && (
-        <AppText color="playerContentInactive" centered style={styles.message}>
+        <BarText color="playerContentInactive" centered style={styles.message}>
           {status === 'failed' ? "Couldn't load the lyrics" : 'No lyrics for this track'}
-        </AppText>
+        </BarText>
       )}
     </View>
   );

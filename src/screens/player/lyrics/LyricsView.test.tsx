@@ -28,7 +28,7 @@ async function renderWithLyrics(lyricsText?: string) {
   return renderLyricsView(await launchWithLyrics(lyricsText));
 }
 
-test('highlights the line that is sung', async () => {
+test('highlights the active line', async () => {
   const app = await renderWithLyrics();
 
   await actAndFlush(() => app.platform.audioPlayer.advancePlayback(14_000));
@@ -114,12 +114,12 @@ describe('auto-scroll', () => {
     return { ...app, dragList: () => actAndFlush(() => fireEvent(list, 'scrollBeginDrag')) };
   }
 
-  test('scrolls when the line changes', async () => {
+  test('starts one animated scroll when the line changes', async () => {
     const app = await renderMeasuredList();
 
     await actAndFlush(() => app.playbackController.seekTo(14_000));
 
-    expect(scrollTo).toHaveBeenLastCalledWith(expect.objectContaining({ animated: true }));
+    expect(scrollTo.mock.calls).toMatchObject([[{ animated: true }]]);
   });
 
   test('is suspended for 3 s after a manual scroll', async () => {

@@ -6,7 +6,8 @@ import type { TimelineLine } from '@/core/lyrics/lyricsTimeline';
 import { useServices } from '@/hooks/useServices';
 
 import { EdgeFadeList } from './EdgeFadeList';
-import { FOCUS_POSITION, useAutoScroll } from './useAutoScroll';
+import { FOCUS_POSITION } from './scrollToLine';
+import { useAutoScroll } from './useAutoScroll';
 
 export interface SyncedLineProps {
   line: TimelineLine;

@@ -6,21 +6,13 @@ import { useStore } from 'zustand';
 import type { TimelineLine } from '@/core/lyrics/lyricsTimeline';
 import { useServices } from '@/hooks/useServices';
 
-/** The part of the list's height at which the focused line is held. */
-export const FOCUS_POSITION = 0.42;
+import { scrollToLine } from './scrollToLine';
 
 const SUSPENSION_MS = 3_000;
 /** Scroll events this soon after an automatic scroll belong to its animation. */
 const AUTOMATIC_SCROLL_WINDOW_MS = 1_200;
 
-/** Where space is short, the line moves up so that the singer can still read the next one. */
-function getViewPosition(list: FlashListRef<TimelineLine>, index: number, viewportHeight: number) {
-  const freeHeight = viewportHeight - (list.getLayout(index)?.height ?? 0);
-  const maxHeightAbove = freeHeight - (list.getLayout(index + 1)?.height ?? 0);
-  return maxHeightAbove > 0 ? Math.min(FOCUS_POSITION, maxHeightAbove / freeHeight) : 0;
-}
-
-/** Keeps the focused line in view, except for 3 s after the user scrolls. */
+/** Keeps the focused line in view, except for `SUSPENSION_MS` after the user scrolls. */
 export function useAutoScroll(isEnabled: boolean, viewportSize: { width: number; height: number }) {
   const { lyricsStore, settingsStore } = useServices();
   const isAnimated = !useReducedMotion();
@@ -58,11 +50,7 @@ export function useAutoScroll(isEnabled: boolean, viewportSize: { width: number;
       const index = lyricsStore.getState().cue?.lineIndex;
       const list = listRef.current;
       if (index === undefined || !list) return;
-      void list.scrollToIndex({
-        index,
-        viewPosition: getViewPosition(list, index, viewportSize.height),
-        animated: isAnimated && automaticScrollAt.current !== undefined,
-      });
+      scrollToLine(list, index, isAnimated && automaticScrollAt.current !== undefined);
       automaticScrollAt.current = Date.now();
     }
 

@@ -2,14 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
+import { BarText } from '@/components/player/BarText';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { RoundedButton } from '@/components/ui/RoundedButton';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 
 const CLOSE_BUTTON_SIZE = 36;
 
@@ -23,9 +22,9 @@ export function QueueHeader({ onSavePress, onClose }: QueueHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        <AppText role="heading" variant="headlineSmall" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <BarText role="heading" variant="headlineSmall">
           Queue
-        </AppText>
+        </BarText>
         <Badge label={entryCount.toLocaleString('en-US')} />
       </View>
       <RoundedButton label="Save as playlist" variant="tonal" size="small" onPress={onSavePress} />

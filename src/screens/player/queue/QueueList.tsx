@@ -1,10 +1,10 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ReorderableTrackList } from '@/components/reorder/ReorderableTrackList';
 import { StatusView } from '@/components/ui/StatusView';
-import { getCurrentEntry, getUpcomingEntries, type QueueEntry } from '@/core/queue/queue';
+import { getUpcomingEntries, type QueueEntry } from '@/core/queue/queue';
 import { useServices } from '@/hooks/useServices';
 
 import { QueueListHeader } from './QueueListHeader';
@@ -12,15 +12,21 @@ import { QueueListHeader } from './QueueListHeader';
 export function QueueList({ onClearPress }: { onClearPress: () => void }) {
   const { queueStore, playbackController } = useServices();
   const { skipToEntry, removeEntry, moveUpcomingEntry } = playbackController;
-  const queue = useStore(queueStore, (state) => state.queue);
-  const upcomingEntries = getUpcomingEntries(queue);
-  const handleEntryPress = useCallback((entry: QueueEntry) => skipToEntry(entry.id), [skipToEntry]);
+  const upcomingEntries = useStore(queueStore, (state) => getUpcomingEntries(state.queue));
+  const [pressedEntryId, setPressedEntryId] = useState<number>();
+  const handleEntryPress = useCallback(
+    (entry: QueueEntry) => {
+      skipToEntry(entry.id);
+      setPressedEntryId(entry.id);
+    },
+    [skipToEntry],
+  );
   const handleRemove = useCallback((entry: QueueEntry) => removeEntry(entry.id), [removeEntry]);
 
   return (
     <ReorderableTrackList
-      // A track change shifts every index, so it must cancel a drag and return to the top.
-      key={getCurrentEntry(queue)?.id}
+      // A pressed entry moves to the header, so the list returns to the top.
+      key={pressedEntryId}
       entries={upcomingEntries}
       removeButtonPosition="trailing"
       onEntryPress={handleEntryPress}

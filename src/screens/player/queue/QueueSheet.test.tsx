@@ -10,10 +10,13 @@ async function openQueue(options = {}) {
   return app;
 }
 
-function moveUp(title: string) {
-  const handle = screen.getByRole('button', { name: `Reorder ${title}` });
+function getHandle(title: string) {
+  return screen.getByRole('button', { name: `Reorder ${title}` });
+}
+
+function moveEntryUp(title: string) {
   return actAndFlush(() =>
-    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
+    fireEvent(getHandle(title), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } }),
   );
 }
 
@@ -34,9 +37,28 @@ test('plays a tapped entry', async () => {
 test('moves an entry', async () => {
   const app = await openQueue();
 
-  await moveUp('Song 3');
+  await moveEntryUp('Song 3');
 
   expect(listQueuedTrackIds(app)).toEqual(['device:1', 'device:3', 'device:2']);
+});
+
+test('keeps its rows, and so its scroll position, when the track changes', async () => {
+  const { platform } = await openQueue();
+  const handle = getHandle('Song 3');
+
+  await actAndFlush(platform.audioPlayer.playToEnd);
+
+  expect(handle).toBeOnTheScreen();
+});
+
+test('remounts its rows to cancel a drag when the track changes', async () => {
+  const { platform } = await openQueue();
+  const handle = getHandle('Song 3');
+  await actAndFlush(() => fireEvent(handle, 'pressIn'));
+
+  await actAndFlush(platform.audioPlayer.playToEnd);
+
+  expect(handle).not.toBeOnTheScreen();
 });
 
 test('removes only the chosen entry of a track that is queued twice', async () => {
