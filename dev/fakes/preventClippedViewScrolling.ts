@@ -6,7 +6,9 @@ export function preventClippedViewScrolling(): void {
   document.addEventListener(
     'scroll',
     ({ target }) => {
-      if (target instanceof HTMLDivElement && getComputedStyle(target).overflowX === 'hidden') {
+      if (!(target instanceof HTMLDivElement)) return;
+      // Any assignment to scrollLeft also aborts an animated vertical scroll.
+      if (target.scrollLeft !== 0 && getComputedStyle(target).overflowX === 'hidden') {
         target.scrollLeft = 0;
       }
     },
