@@ -1,7 +1,6 @@
 import { selectActiveLineIndex } from '@/stores/lyricsStore';
 
 import { buildAudioItem } from './factories';
-import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestApp } from './launchTestApp';
 import { playTracks } from './playback';
 
@@ -14,11 +13,6 @@ export const TWO_DEVICE_TRACKS = { audioItems: [buildAudioItem(), buildAudioItem
 export function buildExternalFile(contents: string | Uint8Array) {
   const bytes = new Uint8Array(Buffer.from(contents));
   return { name: 'song.lrc', sizeBytes: bytes.length, readBytes: jest.fn(async () => bytes) };
-}
-
-export async function playTrackIds({ playbackController }: TestApp, trackIds: string[]) {
-  playbackController.playTracks({ trackIds, source: { kind: 'library', title: 'Songs' } });
-  await flushPromises();
 }
 
 /** Plays `TWO_DEVICE_TRACKS`, which both have `lyricsText` in the phone's music library. */

@@ -30,5 +30,3 @@ export function buildFollowerOptions(news: NewsItem[] = []) {
     news,
   };
 }
-
-export { deliverSlowResponses, startSlowRequest } from './slowRequests';

@@ -1,5 +1,4 @@
 import { relaunchWithPendingScan } from '@test/downloads';
-import { flushPromises } from '@test/flushPromises';
 import {
   DEVICE_SONGS,
   getAudibleMedia,
