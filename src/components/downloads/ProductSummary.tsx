@@ -39,7 +39,10 @@ function StatusLine({ download: { format, status }, texts }: ProductSummaryProps
           variant="labelMedium"
           color={STATUS_COLORS[status.kind] ?? 'contentSecondary'}
           tabular
-          style={[styles.statusText, { flexBasis: hasLargeText ? 'auto' : MIN_STATUS_TEXT_WIDTH }]}
+          style={[
+            layoutStyles.fillLine,
+            { flexBasis: hasLargeText ? 'auto' : MIN_STATUS_TEXT_WIDTH },
+          ]}
         >
           {texts.statusText}
         </AppText>
@@ -85,5 +88,4 @@ const styles = StyleSheet.create({
     rowGap: spacing[2],
     marginTop: spacing[4],
   },
-  statusText: { flexGrow: 1, flexShrink: 1 },
 });

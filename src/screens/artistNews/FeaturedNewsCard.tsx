@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { formatCalendarDate } from '@/core/news/calendarDate';
 import { radii, spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 const ARTWORK_HEIGHT = 188;
@@ -19,7 +20,7 @@ const MIN_TEXT_WIDTH = 170;
 
 export function FeaturedNewsCard({ item }: { item: NewsItem }) {
   const openItem = useOpenNewsItem(item.id);
-  const { fontScale } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
 
   return (
     <Card variant="group" style={styles.card}>
@@ -36,7 +37,7 @@ export function FeaturedNewsCard({ item }: { item: NewsItem }) {
         <PressableScale
           aria-label={describeNewsItem(item)}
           onPress={openItem}
-          style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          style={[layoutStyles.fillLine, { flexBasis: hasLargeText ? '100%' : MIN_TEXT_WIDTH }]}
         >
           <NewsCardTexts item={item} dateText={formatCalendarDate(item.date)} size="large" />
         </PressableScale>
@@ -60,5 +61,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing[16],
     paddingVertical: spacing[14],
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
 });

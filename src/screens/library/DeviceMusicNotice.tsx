@@ -11,6 +11,7 @@ import { InlineBanner } from '@/components/ui/InlineBanner';
 import { RoundedButton } from '@/components/ui/RoundedButton';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 const ICON_CONTAINER_SIZE = 40;
@@ -97,5 +98,5 @@ const styles = StyleSheet.create({
     gap: spacing[12],
     padding: spacing[12],
   },
-  texts: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: spacing[2] },
+  texts: { ...layoutStyles.fillLine, alignItems: 'flex-start', gap: spacing[2] },
 });

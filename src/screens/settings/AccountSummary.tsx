@@ -7,6 +7,7 @@ import { RoundedButton } from '@/components/ui/RoundedButton';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Member } from '@/stores/authStore';
 import { spacing } from '@/theme/dimensions';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 const AVATAR_SIZE = 48;
 
@@ -52,5 +53,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing[8],
   },
-  names: { flexGrow: 1, flexShrink: 1, gap: spacing[2] },
+  names: { ...layoutStyles.fillLine, gap: spacing[2] },
 });
