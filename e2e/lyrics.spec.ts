@@ -78,6 +78,19 @@ test.describe('with device tracks', () => {
     await device.expectMediaToAdvance();
   });
 
+  test('the list scrolls the active line above its middle', async ({ page }) => {
+    const line = getLyricLine(page, getLine(ANOTHER_MILE_OF_SKY, 2).text);
+    await openTrackLyrics(page, DEVICE_TRACK_IDS.synced);
+    await tapButton(page, 'Pause');
+
+    await line.tap();
+
+    const list = await page.getByTestId('lyric-lines').boundingBox();
+    await expect
+      .poll(async () => (await line.boundingBox()).y)
+      .toBeLessThan(list.y + list.height / 2);
+  });
+
   test('karaoke mode repeats a looped line at the chosen speed', async ({ page, device }) => {
     const { text, startMs } = getLine(ANOTHER_MILE_OF_SKY, 1);
     const middleMs = (startMs + getLine(ANOTHER_MILE_OF_SKY, 2).startMs) / 2;

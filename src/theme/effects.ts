@@ -17,7 +17,6 @@ export const motion = {
     sheetClose: 200,
     playerClose: 250,
     coverCrossFade: 300,
-    lyricScroll: 350,
     longPress: 350,
     playerOpen: 360,
     skeletonPulse: 900,

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { ModalSheet } from '@/components/ui/ModalSheet';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
+import { ScreenList } from '@/components/ui/ScreenList';
 import type { Playlist } from '@/core/playlists/playlist';
 import { useServices } from '@/hooks/useServices';
 import { selectSortedPlaylists } from '@/stores/playlistStore';
@@ -22,10 +21,8 @@ interface PlaylistChooserProps {
 
 function PlaylistChooser({ onCreatePress, onSelect }: PlaylistChooserProps) {
   const playlists = useStore(useServices().playlistStore, selectSortedPlaylists);
-  const contentStyle = useListContentStyle();
   return (
-    <FlashList
-      contentContainerStyle={contentStyle}
+    <ScreenList
       ListHeaderComponent={<NewPlaylistRow onPress={onCreatePress} />}
       data={playlists}
       keyExtractor={(playlist) => playlist.id}

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
-import { useContext, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { use, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { BottomBarsInsetContext } from '@/components/ui/BottomBarsInsetContext';
 import { RoundedButton } from '@/components/ui/RoundedButton';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { SearchField } from '@/components/ui/SearchField';
 import { StatusView } from '@/components/ui/StatusView';
 import { formatCount } from '@/core/format/formatCount';
@@ -28,7 +29,7 @@ interface TrackPickerProps {
 
 export function TrackPicker({ songs, entries, selection, onSubmit }: TrackPickerProps) {
   const styles = useStyles();
-  const bottomInset = useContext(BottomBarsInsetContext);
+  const bottomInset = use(BottomBarsInsetContext);
   const listRef = useRef<FlashListRef<Track>>(null);
   const { selectedIds, toggleSelection } = selection;
   const [text, setText] = useState('');
@@ -52,11 +53,9 @@ export function TrackPicker({ songs, entries, selection, onSubmit }: TrackPicker
         onChangeText={handleTextChange}
         style={styles.searchField}
       />
-      <FlashList
+      <ScreenList
         ref={listRef}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.listContent}
         data={matches}
         keyExtractor={(track) => track.id}
         renderItem={({ item: track }) => (
@@ -97,6 +96,8 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     paddingTop: spacing[4],
     paddingBottom: spacing[8],
   },
+  // The footer, not the list, lies above the bottom inset.
+  listContent: { paddingBottom: 0 },
   footer: {
     paddingHorizontal: spacing.screenMargin,
     paddingTop: spacing[12],

@@ -9,7 +9,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { PlaylistEntry } from '@/core/playlists/playlist';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
-import { spacing } from '@/theme/dimensions';
+import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 import { NoSongsToAdd } from './NoSongsToAdd';
@@ -71,6 +71,7 @@ export function TrackPickerSheet({ entries, onAdd, onClose }: TrackPickerSheetPr
         label="Close"
         variant="neutral"
         size={CLOSE_BUTTON_SIZE}
+        iconSize={sizes.iconSmall}
         onPress={onClose}
       />
     </View>

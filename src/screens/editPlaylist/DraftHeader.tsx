@@ -11,7 +11,6 @@ import { RoundedButton } from '@/components/ui/RoundedButton';
 import { getNameLength } from '@/core/playlists/playlistName';
 import { usePlaylistContents } from '@/hooks/usePlaylistContents';
 import { sizes, spacing } from '@/theme/dimensions';
-import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
 import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import type { PlaylistDraft } from './usePlaylistDraft';
@@ -26,12 +25,12 @@ interface DraftHeaderProps {
 }
 
 export function DraftHeader({ draft, onAddPress, onDeletePress }: DraftHeaderProps) {
-  const { fontScale, isNarrow } = useWindowLayout();
+  const { hasLargeText, isNarrow } = useWindowLayout();
   const { artworkUris, summaryText } = usePlaylistContents(draft.entries);
 
   return (
     <>
-      <View style={[styles.details, fontScale <= BAR_MAX_FONT_SCALE && styles.detailsRow]}>
+      <View style={[styles.details, !hasLargeText && styles.detailsRow]}>
         <ArtworkMosaic
           uris={artworkUris}
           size={isNarrow ? NARROW_MOSAIC_SIZE : MOSAIC_SIZE}

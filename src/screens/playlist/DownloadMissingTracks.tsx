@@ -14,6 +14,7 @@ import type { StoreTrack } from '@/core/library/track';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useWaitReason } from '@/hooks/useWaitReason';
+import { selectMayBeRegistered } from '@/stores/carryOverStore';
 import { selectTransfers } from '@/stores/transferStore';
 
 function useAreAllPending(tracks: readonly StoreTrack[]): boolean {
@@ -56,9 +57,9 @@ export function DownloadMissingTracks({ tracks }: { tracks: readonly StoreTrack[
   const { carryOverStore, purchasesStore } = useServices();
   const navigation = useAppNavigation();
   const productsById = useStore(purchasesStore, (state) => indexById(state.products));
-  const isDeviceRegistered = useStore(carryOverStore, (state) => state.deviceRegistered);
+  const mayBeRegistered = useStore(carryOverStore, selectMayBeRegistered);
   const tracksByAvailability = groupByKey(tracks, ({ productId }) =>
-    getAvailability(productsById.get(productId), isDeviceRegistered),
+    getAvailability(productsById.get(productId), mayBeRegistered),
   );
   const downloadableTracks = tracksByAvailability.get('downloadable');
 

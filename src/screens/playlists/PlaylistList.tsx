@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,10 +5,10 @@ import { NewPlaylistRow } from '@/components/playlists/NewPlaylistRow';
 import { PlaylistListItem } from '@/components/playlists/PlaylistListItem';
 import { AppText } from '@/components/ui/AppText';
 import { ErrorView } from '@/components/ui/ErrorView';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { useListContentStyle } from '@/components/ui/useListContentStyle';
 import { AUTO_PLAYLIST_KINDS } from '@/core/playlists/autoPlaylists';
 import { useServices } from '@/hooks/useServices';
 import { selectSortedPlaylists } from '@/stores/playlistStore';
@@ -21,7 +20,6 @@ export function PlaylistList({ onCreatePress }: { onCreatePress: () => void }) {
   const { playlistService, playlistStore } = useServices();
   const { isLoaded, hasLoadFailed } = useStore(playlistStore);
   const playlists = useStore(playlistStore, selectSortedPlaylists);
-  const contentStyle = useListContentStyle();
 
   if (!isLoaded && !hasLoadFailed) return <SkeletonList variant="product" />;
   if (!isLoaded) {
@@ -49,9 +47,7 @@ export function PlaylistList({ onCreatePress }: { onCreatePress: () => void }) {
   );
 
   return (
-    <FlashList
-      contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
+    <ScreenList
       ListHeaderComponent={header}
       ListEmptyComponent={
         <AppText variant="bodySmall" color="contentSecondary" style={styles.hint}>

@@ -4,7 +4,8 @@ import { ScrollView } from 'react-native';
 
 import { ServicesContext } from '@/hooks/useServices';
 import { ThemeProvider } from '@/theme/ThemeProvider';
-import { buildExternalFile, launchWithLyrics, playTrackIds } from '@test/lyrics';
+import { buildExternalFile, launchWithLyrics } from '@test/lyrics';
+import { playTracks } from '@test/playback';
 import { actAndFlush, pressButton } from '@test/renderApp';
 
 import { LyricsView } from './LyricsView';
@@ -82,7 +83,7 @@ test('offers to add a file to a track without lyrics', async () => {
 test('shows a skeleton while the lyrics load', async () => {
   const app = await launchWithLyrics();
   app.platform.deviceLibrary.readEmbeddedLyrics.mockReturnValueOnce(new Promise(() => {}));
-  await playTrackIds(app, ['device:2']);
+  await playTracks(app, ['device:2']);
 
   await renderLyricsView(app);
 
@@ -92,7 +93,7 @@ test('shows a skeleton while the lyrics load', async () => {
 test('recovers from a failed load with Try again', async () => {
   const app = await launchWithLyrics();
   app.platform.deviceLibrary.readEmbeddedLyrics.mockRejectedValueOnce(new Error('I/O error'));
-  await playTrackIds(app, ['device:2']);
+  await playTracks(app, ['device:2']);
   await renderLyricsView(app);
   expect(screen.getByText("Couldn't load the lyrics")).toBeOnTheScreen();
 
