@@ -1,6 +1,6 @@
 import type { Schemas } from './adminClient';
 
-export type DemoArtist = Schemas['ArtistInput'] & {
+type DemoArtist = Schemas['ArtistInput'] & {
   id: string;
   imageName?: string;
 };

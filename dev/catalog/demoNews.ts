@@ -2,7 +2,7 @@ import type { Schemas } from './adminClient';
 import { DEMO_PRODUCTS } from './demoProducts';
 import { getDateDaysAgo } from './relativeDates';
 
-export type DemoNewsItem = Schemas['NewsInput'] & { id: string; imageName: string };
+type DemoNewsItem = Schemas['NewsInput'] & { id: string; imageName: string };
 
 const RELEASE_ANNOUNCEMENTS: Record<string, string> = {
   'room-504':

@@ -1,7 +1,7 @@
 import type { HapticEffect } from '@/platform/haptics';
 import type { PlatformAdapters } from '@/platform/platformAdapters';
 
-export interface DeviceEffects {
+interface DeviceEffects {
   hapticEffects: HapticEffect[];
   announcements: string[];
   isScreenKeptAwake: boolean;

@@ -19,7 +19,7 @@ export async function createPlaylist(page: Page, name: string, titles: string[])
   );
 }
 
-export function waitForLibrary(page: Page) {
+function waitForLibrary(page: Page) {
   return page.waitForFunction(() => {
     const { libraryStore, playlistStore } = preview.services;
     return libraryStore.getState().isLoaded && playlistStore.getState().isLoaded;
