@@ -3,7 +3,7 @@ const { availableParallelism } = require('node:os');
 // The same zone on every machine. West of UTC, a calendar date parsed as UTC shifts by a day.
 process.env.TZ = 'America/Los_Angeles';
 
-/** A worker that renders screens holds about 2 GB. */
+/** A worker that renders screens holds over 1 GB. */
 const MAX_WORKER_COUNT = 4;
 
 const ESM_PACKAGES = [
@@ -63,6 +63,8 @@ function createNodeProject(displayName, directoryPattern) {
 module.exports = {
   // The default leaves one core idle, which doubles the run time on two cores.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // A worker with a larger heap exceeds Jest's 500 ms exit timeout, which it reports as a leak.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
   projects: [
     createNodeProject('logic', '(src|test)'),
