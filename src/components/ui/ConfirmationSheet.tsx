@@ -12,6 +12,7 @@ interface ConfirmationSheetProps extends SheetProps {
   confirmLabel: string;
   onConfirm: () => void;
   confirmVariant?: 'destructive' | 'filled';
+  confirmDisabled?: boolean;
   /** A second choice, between the confirm button and Cancel. */
   secondaryAction?: LabeledAction;
   cancelLabel?: string;
@@ -22,6 +23,7 @@ export function ConfirmationSheet({
   confirmLabel,
   onConfirm,
   confirmVariant = 'destructive',
+  confirmDisabled,
   secondaryAction,
   cancelLabel = 'Cancel',
   ...sheetProps
@@ -40,6 +42,7 @@ export function ConfirmationSheet({
         <RoundedButton
           label={confirmLabel}
           variant={confirmVariant}
+          disabled={confirmDisabled}
           onPress={() => selectAction(onConfirm)}
         />
         {secondaryAction && (

@@ -158,8 +158,17 @@ describe('"Delete all downloads"', () => {
     expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
   });
 
+  test('does not take a double tap as the second confirmation', async () => {
+    const app = await deleteAllDownloads(withdrawFirstAfterDownload);
+
+    await pressButton('Delete for good');
+
+    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+  });
+
   test('deletes that product too after a second confirmation', async () => {
     const app = await deleteAllDownloads(withdrawFirstAfterDownload);
+    await actAndFlush(() => jest.advanceTimersByTime(1_000));
 
     await pressButton('Delete for good');
 
