@@ -18,6 +18,10 @@ type PlayerOptions = Parameters<typeof renderApp>[0] & {
   windowSize?: keyof typeof WINDOW_SIZES;
 };
 
+export function setWindowSize(windowSize: keyof typeof WINDOW_SIZES) {
+  Dimensions.set({ window: { ...WINDOW_SIZES[windowSize], scale: 2, fontScale: 1 } });
+}
+
 /** Renders the app while it plays `trackIds`, by default "Song 1" to "Song 3" of the device. */
 export function renderPlayer({
   playerView = 'cover',
@@ -26,7 +30,7 @@ export function renderPlayer({
   arrange,
   ...options
 }: PlayerOptions = {}) {
-  Dimensions.set({ window: { ...WINDOW_SIZES[windowSize], scale: 2, fontScale: 1 } });
+  setWindowSize(windowSize);
   return renderApp({
     audioItems: DEVICE_SONGS,
     ...options,

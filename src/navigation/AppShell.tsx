@@ -7,6 +7,7 @@ import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useServices } from '@/hooks/useServices';
 import { PlayerOverlay } from '@/screens/player/PlayerOverlay';
 import { PlayerPane } from '@/screens/player/PlayerPane';
+import { PlayerSheets } from '@/screens/player/PlayerSheets';
 import { selectIsPlayerOpen } from '@/stores/playerViewStore';
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -51,6 +52,7 @@ export function AppShell({
           {hasPlayerPane && !isFullScreen && <PlayerPane />}
         </View>
         <PlayerOverlay />
+        <PlayerSheets />
       </SheetProvider>
       <ThemeProvider colorScheme={isPlayerOpen || isFullScreen ? 'dark' : colorScheme}>
         <SnackbarHost bottomOffset={isPlayerOpen ? insets.bottom + spacing[8] : coveredHeight} />

@@ -1,20 +1,18 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTrackTitle } from '@/components/player/getTrackTitle';
-import { AddToPlaylistSheet } from '@/components/playlists/AddToPlaylistSheet';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import type { Track } from '@/core/library/track';
+import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
 
 // The player does not scroll, so its largest text must still leave room for the controls.
 const MAX_FONT_SCALE = 1.5;
 
 export function TrackHeading({ track }: { track: Track | undefined }) {
-  // Captured on the press, because the next track can start while the sheet is open.
-  const [trackIdsToAdd, setTrackIdsToAdd] = useState<string[]>();
+  const { setPlayerSheet } = useServices().playerViewStore.getState();
 
   return (
     <View style={styles.row}>
@@ -43,11 +41,8 @@ export function TrackHeading({ track }: { track: Track | undefined }) {
           icon={ListPlus}
           label="Add to playlist"
           variant="player"
-          onPress={() => setTrackIdsToAdd([track.id])}
+          onPress={() => setPlayerSheet({ kind: 'addToPlaylist', trackIds: [track.id] })}
         />
-      )}
-      {trackIdsToAdd && (
-        <AddToPlaylistSheet trackIds={trackIdsToAdd} onClose={() => setTrackIdsToAdd(undefined)} />
       )}
     </View>
   );

@@ -1,18 +1,16 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentTrack } from '@/hooks/useCurrentTrack';
 import { useServices } from '@/hooks/useServices';
-import { QueueSheet } from '@/screens/player/queue/QueueSheet';
 import { spacing } from '@/theme/dimensions';
 
 export function ShareAndQueueButtons() {
-  const { linkService } = useServices();
+  const { linkService, playerViewStore } = useServices();
   const track = useCurrentTrack();
-  const [isQueueOpen, setIsQueueOpen] = useState(false);
+  const { setPlayerSheet } = playerViewStore.getState();
 
   return (
     <View style={styles.row}>
@@ -22,8 +20,11 @@ export function ShareAndQueueButtons() {
         disabled={!track}
         onPress={() => track && linkService.shareTrack(track)}
       />
-      <IconButton icon={ListMusic} label="Queue" onPress={() => setIsQueueOpen(true)} />
-      {isQueueOpen && <QueueSheet onClose={() => setIsQueueOpen(false)} />}
+      <IconButton
+        icon={ListMusic}
+        label="Queue"
+        onPress={() => setPlayerSheet({ kind: 'queue' })}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAudibleMedia, listQueuedTrackIds } from '@test/playback';
 import { actAndFlush, pressButton } from '@test/renderApp';
-import { renderPlayer } from '@test/renderPlayer';
+import { renderPlayer, setWindowSize } from '@test/renderPlayer';
 
 async function openQueue(options = {}) {
   const app = await renderPlayer(options);
@@ -92,6 +92,17 @@ test('saves the whole queue as a playlist, including the played tracks', async (
   expect([...playlistStore.getState().playlists.values()]).toMatchObject([
     { name: 'Drive', entries: [{ trackId: 'device:3' }, { trackId: 'device:1' }] },
   ]);
+});
+
+test('keeps a half-typed playlist name when the phone rotates', async () => {
+  const { playlistStore } = await openQueue();
+  await pressButton('Save as playlist');
+  fireEvent.changeText(screen.getByDisplayValue(''), 'Dri');
+
+  await actAndFlush(() => setWindowSize('phoneLandscape'));
+  await pressButton('Create');
+
+  expect([...playlistStore.getState().playlists.values()]).toMatchObject([{ name: 'Dri' }]);
 });
 
 test('mounts only the first rows of 20,000 entries', async () => {
