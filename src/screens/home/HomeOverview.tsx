@@ -9,6 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
 
 import { HomeAppBar } from './HomeAppBar';
+import { LatestPurchasesCarousel } from './LatestPurchasesCarousel';
 import { TileGrid } from './menu/TileGrid';
 import { NewsCarousel } from './NewsCarousel';
 import { RecentlyPlayedCarousel } from './RecentlyPlayedCarousel';
@@ -33,7 +34,7 @@ export function HomeOverview() {
       <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
         <TileGrid tileKeys={getVisibleKeys(tiles)} renderTile={renderTile} fillsLastRow />
         {isFirstRun && <WelcomeCard />}
-        <RecentlyPlayedCarousel />
+        {hasNoPlays ? <LatestPurchasesCarousel /> : <RecentlyPlayedCarousel />}
         <NewsCarousel />
       </ScreenScrollView>
     </>

@@ -150,6 +150,17 @@ describe("a guest's first run", () => {
 });
 
 describe('the carousels', () => {
+  test('offer the downloadable purchases to a member who has played nothing', async () => {
+    const products = [
+      buildProduct({ id: 'single', title: 'Room 504' }),
+      buildProduct({ id: 'ringtone', title: 'Yuzu Season', type: 'shortRingtoneSong' }),
+    ];
+
+    await renderApp({ isSignedIn: true, products });
+
+    expect(listButtonLabels(/, Nagi Shirosawa$/)).toEqual(['Room 504, Nagi Shirosawa']);
+  });
+
   test('are hidden when empty', async () => {
     await renderApp({ isSignedIn: true });
 

@@ -5,8 +5,7 @@ import { getAlbumId } from '@/core/library/albums';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAutoPlaylistTracks } from '@/hooks/useAutoPlaylistTracks';
 
-const MAX_ALBUM_COUNT = 10;
-const COVER_SIZE = 142;
+import { COVER_SIZE, MAX_CARD_COUNT } from './carouselLayout';
 
 /** The albums of the Recently Played playlist. */
 export function RecentlyPlayedCarousel() {
@@ -18,7 +17,7 @@ export function RecentlyPlayedCarousel() {
       title="Recently played"
       onSeeAll={() => navigation.navigate('AutoPlaylist', { kind: 'recentlyPlayed' })}
     >
-      {[...tracksByAlbumId].slice(0, MAX_ALBUM_COUNT).map(([albumId, [track]]) => (
+      {[...tracksByAlbumId].slice(0, MAX_CARD_COUNT).map(([albumId, [track]]) => (
         <CoverCard
           key={albumId}
           coverUri={track.artworkUri}
