@@ -14,3 +14,6 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
+
+// React's development build captures a stack for every element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
