@@ -132,7 +132,7 @@ test('artist news with long texts', async ({
   await page.mouse.wheel(0, 600);
   await captureScreen('home-long-texts');
 
-  await page.getByRole('button', { name: 'See all' }).tap();
+  await openHomeTile(page, 'Artist News');
   await captureScreen('news-long-texts');
 
   await firstItem.hover();
