@@ -1,45 +1,6 @@
-import express, { Router, type RequestHandler } from 'express';
-import { assertDeclaredBodyLength } from './bodyLengthAssertions.ts';
-import { InvalidFieldError } from './problem.ts';
-import { BODY_CONTENT_TYPES, type AppContext, type BodyFormat, type Route } from './route.ts';
-
-const MAX_JSON_BYTES = 1024 * 1024;
-const MAX_FORM_BYTES = 16 * 1024;
-
-function requireContentType(contentType: string): RequestHandler {
-  return (request, _response, next) => {
-    if (!request.is(contentType)) {
-      throw new InvalidFieldError(
-        'unsupported_content_type',
-        'headers.content-type',
-        `Expected a body of type ${contentType}`,
-      );
-    }
-    next();
-  };
-}
-
-/** Express's parsers receive an oversized body to its end before they refuse it. */
-function limitContentLength(maxBytes: number): RequestHandler {
-  return (request, _response, next) => {
-    assertDeclaredBodyLength(request, maxBytes);
-    next();
-  };
-}
-
-const BODY_PARSERS: Record<BodyFormat, RequestHandler[]> = {
-  json: [
-    requireContentType(BODY_CONTENT_TYPES.json),
-    limitContentLength(MAX_JSON_BYTES),
-    express.json({ limit: MAX_JSON_BYTES }),
-  ],
-  form: [
-    requireContentType(BODY_CONTENT_TYPES.form),
-    limitContentLength(MAX_FORM_BYTES),
-    express.urlencoded({ limit: MAX_FORM_BYTES }),
-  ],
-  binary: [],
-};
+import { Router, type RequestHandler } from 'express';
+import { BODY_PARSERS } from './bodyParsers.ts';
+import type { AppContext, Route } from './route.ts';
 
 function createHandler(route: Route, context: AppContext): RequestHandler {
   return async (request, response) => {
