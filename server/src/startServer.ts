@@ -6,6 +6,7 @@ import { deleteExpiredCredentials } from './auth/authRepository.ts';
 import { createSignInLimiter } from './auth/signInLimiter.ts';
 import type { Config } from './config.ts';
 import { createApp } from './createApp.ts';
+import { createTaskTracker, type TaskTracker } from './createTaskTracker.ts';
 import { createConnectionPool, createDatabase } from './database/database.ts';
 import { createStorageDirectories } from './media/fileStorage.ts';
 
@@ -19,19 +20,27 @@ const CLEANUP_INTERVAL_MS = 60 * 60_000;
 
 interface RunningServer {
   port: number;
-  /** Waits up to SHUTDOWN_TIMEOUT_MS for requests in progress, then releases every resource. */
-  stop(): Promise<void>;
+  /** Waits up to `timeoutMs` for requests in progress, then releases every resource. */
+  stop(timeoutMs?: number): Promise<void>;
 }
 
-async function closeGracefully(server: Server): Promise<void> {
+async function drainServer(server: Server, taskTracker: TaskTracker): Promise<void> {
   const idleConnectionInterval = setInterval(
     () => server.closeIdleConnections(),
     IDLE_CONNECTION_POLL_INTERVAL_MS,
   );
-  const timeout = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(server.close(), 'close');
   clearInterval(idleConnectionInterval);
-  clearTimeout(timeout);
+  // A handler keeps running, and querying, after its client has disconnected.
+  await taskTracker.waitForTasks();
+}
+
+/** Resolves after `timeoutMs` if `promise` is still pending. */
+function waitWithTimeout(promise: Promise<void>, timeoutMs: number): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(resolve, timeoutMs);
+    promise.finally(() => clearTimeout(timeout)).then(resolve, reject);
+  });
 }
 
 export async function startServer(config: Config, logger: Logger): Promise<RunningServer> {
@@ -43,24 +52,26 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   });
   const database = createDatabase(pool);
   const signInLimiter = createSignInLimiter(pool, config.databaseUrl);
+  const taskTracker = createTaskTracker();
 
   const server = createServer(
     { requestTimeout: REQUEST_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp({ config, database, signInLimiter }, logger),
+    createApp({ config, database, signInLimiter, taskTracker }, logger),
   );
   await once(server.listen(config.port, config.host), 'listening');
 
   const cleanupInterval = setInterval(() => {
-    deleteExpiredCredentials(database).catch((error: unknown) => {
+    taskTracker.trackTask(deleteExpiredCredentials(database)).catch((error: unknown) => {
       logger.warn({ err: error }, 'Deleting expired credentials failed');
     });
   }, CLEANUP_INTERVAL_MS);
 
   return {
     port: (server.address() as AddressInfo).port,
-    async stop() {
+    async stop(timeoutMs = SHUTDOWN_TIMEOUT_MS) {
       clearInterval(cleanupInterval);
-      await closeGracefully(server);
+      await waitWithTimeout(drainServer(server, taskTracker), timeoutMs);
+      server.closeAllConnections();
       await pool.promise().end();
     },
   };

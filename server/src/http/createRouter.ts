@@ -4,7 +4,9 @@ import type { AppContext, Route } from './route.ts';
 
 function createHandler(route: Route, context: AppContext): RequestHandler {
   return async (request, response) => {
-    const result = await route.execute({ ...context, request, response });
+    const result = await context.taskTracker.trackTask(
+      route.execute({ ...context, request, response }),
+    );
     if (route.output) {
       response.json(result);
     } else if (!route.responses) {

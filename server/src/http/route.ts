@@ -5,6 +5,7 @@ import { authenticateAdmin, authenticateMember } from '../auth/authentication.ts
 import type { MemberDevice } from '../auth/authRepository.ts';
 import type { SignInLimiter } from '../auth/signInLimiter.ts';
 import type { Config } from '../config.ts';
+import type { TaskTracker } from '../createTaskTracker.ts';
 import type { Database } from '../database/database.ts';
 import { parseInput } from './parseInput.ts';
 import type { ProblemCode } from './problem.ts';
@@ -13,6 +14,8 @@ export interface AppContext {
   config: Config;
   database: Database;
   signInLimiter: SignInLimiter;
+  /** Shutdown waits for its tasks before it closes the database. */
+  taskTracker: TaskTracker;
 }
 
 export interface RequestContext extends AppContext {

@@ -18,12 +18,20 @@ export async function createTestDatabase() {
   url.pathname = name;
   await migrateDatabase(url.href);
 
+  async function query(statement: string, values: unknown[] = []) {
+    const [rows] = await connection.query<RowDataPacket[]>(statement, values);
+    return rows;
+  }
+
   return {
     url: url.href,
-    async query(statement: string, values: unknown[] = []) {
-      const [rows] = await connection.query<RowDataPacket[]>(statement, values);
-      return rows;
-    },
+    query,
+    /** Lists the queries that wait for UNLOCK TABLES. */
+    listBlockedQueries: () =>
+      query('SELECT id FROM information_schema.processlist WHERE db = ? AND state = ?', [
+        name,
+        'Waiting for table metadata lock',
+      ]),
     async clear() {
       for (const table of ROOT_TABLES) await connection.query(`DELETE FROM ${table}`);
     },

@@ -27,7 +27,7 @@ export async function startTestServer(environment: Record<string, string>) {
     createClient,
     guest: supertest.agent(url),
     admin: createClient(TEST_ENVIRONMENT.ADMIN_API_KEY),
-    stop: () => (stopPromise ??= server.stop()),
+    stop: (timeoutMs?: number) => (stopPromise ??= server.stop(timeoutMs)),
   };
 }
 
