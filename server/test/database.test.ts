@@ -17,6 +17,17 @@ test('migrating twice applies nothing', async ({ database }) => {
   expect(await migrateDatabase(database.url)).toEqual([]);
 });
 
+test('answers 503 when no connection to MySQL can be opened', async ({
+  startInstance,
+  mediaDirectory,
+}) => {
+  const server = await startInstance({
+    DATABASE_URL: `mysql://localhost/otodana?socketPath=${mediaDirectory}/missing.sock`,
+  });
+
+  await server.guest.get('/health').expect(503);
+});
+
 test.for(['/health', '/account', '/purchases'])(
   '%s answers 503 during a MySQL restart, then recovers',
   async (path, { proxy, proxiedServer }) => {
@@ -24,7 +35,7 @@ test.for(['/health', '/account', '/purchases'])(
 
     proxy.stop();
     await member.get(path).expect(503).expect('Retry-After', '5');
-    await proxy.restart();
+    proxy.restart();
 
     await member.get(path).expect(200);
   },
@@ -39,7 +50,7 @@ test('sign-in answers 503 during a MySQL restart, then recovers', async ({
     .expect(503)
     .expect('Content-Type', /html/)
     .expect(/Sign-in failed, try again/);
-  await proxy.restart();
+  proxy.restart();
 
   await submitSignInForm(proxiedServer).expect(303);
 });
@@ -49,7 +60,7 @@ test('a refresh token survives a MySQL restart', async ({ proxy, proxiedServer }
 
   proxy.stop();
   await refreshTokens(proxiedServer, refreshToken).expect(503);
-  await proxy.restart();
+  proxy.restart();
 
   await refreshTokens(proxiedServer, refreshToken).expect(200);
 });
@@ -60,13 +71,9 @@ test.for([
 ] as const)(
   'a connection lost inside a transaction on %s gives 503',
   async ([table, sendRequest], { proxy, proxiedServer, database }) => {
-    const listBlockedQueries = () =>
-      database.query(
-        "SELECT id FROM information_schema.processlist WHERE db = DATABASE() AND state LIKE '%lock%'",
-      );
     await database.query(`LOCK TABLES ${table} WRITE`);
     const status = sendRequest(proxiedServer).then((response) => response.status);
-    await expect.poll(listBlockedQueries).toHaveLength(1);
+    await expect.poll(database.listBlockedQueries).toHaveLength(1);
 
     proxy.stop();
     await database.query('UNLOCK TABLES');

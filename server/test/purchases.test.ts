@@ -12,6 +12,7 @@ import {
   putPurchase,
   putPurchasedProduct,
 } from './support/adminRequests.ts';
+import { freezeClock } from './support/clock.ts';
 import { TEST_ENVIRONMENT } from './support/environment.ts';
 import { test } from './support/fixtures.ts';
 import { buildFlac, FLAC, MP3 } from './support/media.ts';
@@ -154,6 +155,8 @@ describe('the ETag', () => {
   test.for([{}, { 'Cache-Control': 'no-cache' }])(
     'gives 304 while nothing changes, with request headers %o',
     async (requestHeaders, { server, member }) => {
+      // The ETag also changes at 00:00 UTC.
+      freezeClock();
       await putPurchasedProduct(server);
       const { headers } = await member.get('/purchases');
 

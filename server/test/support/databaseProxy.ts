@@ -9,25 +9,33 @@ const DEFAULT_MYSQL_PORT = 3306;
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
+  let isOnline = true;
   const proxy = createServer((socket) => {
+    if (!isOnline) {
+      socket.destroy();
+      return;
+    }
     sockets.add(socket);
     const upstream = connect(Number(target.port || DEFAULT_MYSQL_PORT), target.hostname);
     pipeline(socket, upstream, socket, () => sockets.delete(socket));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => {
+    proxy.close();
+  });
   const { port } = proxy.address() as AddressInfo;
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${port}`;
 
-  function stop() {
-    proxy.close();
-    sockets.forEach((socket) => socket.destroy());
-  }
-  onTestFinished(stop);
-
   return {
     url: proxyUrl.href,
-    stop,
-    restart: () => once(proxy.listen(port, '127.0.0.1'), 'listening'),
+    /** Drops every connection. The port stays bound, because another process could take it. */
+    stop() {
+      isOnline = false;
+      sockets.forEach((socket) => socket.destroy());
+    },
+    restart() {
+      isOnline = true;
+    },
   };
 }
