@@ -2,10 +2,11 @@ import { once } from 'node:events';
 import type { ClientRequest } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
-import { expect } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 import { putProduct } from './support/adminRequests.ts';
 import { test } from './support/fixtures.ts';
 import { startRequest } from './support/startRequest.ts';
+import type { TestServer } from './support/testServer.ts';
 
 const KIBIBYTE = 1024;
 const MEBIBYTE = 1024 * KIBIBYTE;
@@ -37,7 +38,9 @@ const MEDIA_LIMIT = {
 
 async function readProblem(request: ClientRequest) {
   const [response] = await once(request, 'response');
-  return json(response);
+  const problem = await json(response);
+  request.destroy();
+  return problem;
 }
 
 function buildExpectedProblem(maxBytes: number) {
@@ -89,4 +92,38 @@ test('refuses a JSON body that decompresses to more than 1 MiB', async ({ server
   request.end(gzipSync(Buffer.alloc(maxBytes + 1)));
 
   expect(await readProblem(request)).toMatchObject(buildExpectedProblem(maxBytes));
+});
+
+describe('after a 413', () => {
+  function startOversizedRequest(server: TestServer) {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    onTestFinished(() => {
+      vi.useRealTimers();
+    });
+    const { method, urlPath, headers, maxBytes } = JSON_LIMIT;
+    const request = startRequest(server, method, urlPath, headers);
+    request.write(Buffer.alloc(maxBytes + 1));
+    return request;
+  }
+
+  test('the client can send the rest of the body without a socket error', async ({ server }) => {
+    const request = startOversizedRequest(server);
+    await once(request, 'response');
+
+    // Larger than the socket buffers, so that the write completes only if the server reads it.
+    const writeError = await new Promise((resolve) =>
+      request.write(Buffer.alloc(32 * MEBIBYTE), resolve),
+    );
+    request.destroy();
+
+    expect(writeError).toBeFalsy();
+  });
+
+  test('a client that never ends the body is disconnected at the timeout', async ({ server }) => {
+    const [{ socket }] = await once(startOversizedRequest(server), 'response');
+
+    vi.runOnlyPendingTimers();
+
+    await expect.poll(() => socket.destroyed).toBe(true);
+  });
 });

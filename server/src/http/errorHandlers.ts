@@ -11,6 +11,7 @@ import {
 import { isExpressClientError, translateExpressError } from './translateExpressError.ts';
 
 const DATABASE_RETRY_AFTER_SECONDS = 5;
+const DISCARD_BODY_TIMEOUT_MS = 5000;
 
 function toProblemError(error: Error, request: Request): ProblemError {
   if (error instanceof ProblemError) return error;
@@ -22,6 +23,17 @@ function toProblemError(error: Error, request: Request): ProblemError {
     return new InvalidFieldError('malformed_request', 'body', 'The client aborted the request');
   }
   return new ProblemError('internal_error', 'The server failed to handle the request');
+}
+
+/**
+ * Closing a socket with unread data resets it, and a client that is still sending then gets a
+ * socket error instead of the response. The timeout disconnects a client that never stops.
+ */
+function discardRemainingBody(request: Request): void {
+  request.resume();
+  setTimeout(() => {
+    if (!request.complete) request.destroy();
+  }, DISCARD_BODY_TIMEOUT_MS).unref();
 }
 
 export function handleUnknownRoute(request: Request): never {
@@ -44,8 +56,7 @@ export function handleError(
   }
 
   if (code === 'unauthorized') response.set('WWW-Authenticate', 'Bearer');
-  // Otherwise Node reads the rest of the oversized body in order to reuse the connection.
-  if (code === 'payload_too_large') response.set('Connection', 'close');
+  if (code === 'payload_too_large') discardRemainingBody(request);
   if (code === 'database_unavailable') {
     response.set('Retry-After', String(DATABASE_RETRY_AFTER_SECONDS));
   }
