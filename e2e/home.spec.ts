@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, tapButton } from './steps/controls';
-import { startTileDrag } from './steps/startTileDrag';
+import { startReorderDrag } from './steps/startReorderDrag';
 import { expect, test } from './support/fixtures';
 
 function getTiles(page: Page) {
@@ -23,7 +23,7 @@ test('acceptance 10: a hidden and a moved tile keep their layout after a restart
 
   await tapButton(page, 'Hide Artist News');
   await expect(getButton(page, 'Show Artist News')).toBeVisible();
-  await startTileDrag({ touch, device }, page.getByTestId('playlists-drag-handle'));
+  await startReorderDrag({ touch, device }, page.getByTestId('playlists-drag-handle'));
   await touch.moveTo(page.getByTestId('purchases-drag-handle'));
   await touch.release();
   await expect(getEditableTiles(page).first()).toContainText('Playlists');
@@ -51,7 +51,7 @@ test('a long press opens edit mode, where a long press drags a tile', async ({
   await touch.release();
   const tiles = getEditableTiles(page);
 
-  await startTileDrag({ touch, device }, tiles.last());
+  await startReorderDrag({ touch, device }, tiles.last());
   await touch.moveTo(tiles.first());
   await touch.release();
 

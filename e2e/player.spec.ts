@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { tapButton, tapTab } from './steps/controls';
+import { startReorderDrag } from './steps/startReorderDrag';
 import { expect, test } from './support/fixtures';
 
 const getPlayer = (page: Page) => page.getByRole('dialog', { name: 'Now Playing' });
@@ -71,7 +72,9 @@ test('a track dragged to the top of the queue plays next', async ({ page, touch,
     getQueue(page).getByRole('button', { name: `Reorder ${title}` });
   await tapPlayerButton(page, 'Queue');
 
-  await touch.drag(getHandle('Evening Watering'), getHandle('Fern Light'), { holdMs: 300 });
+  await startReorderDrag({ touch, device }, getHandle('Evening Watering'));
+  await touch.moveTo(getHandle('Fern Light'));
+  await touch.release();
 
   await expectUpcomingTitles(page, ['Evening Watering', 'Fern Light', 'Under the Vine']);
   await tapButton(page, 'Close queue');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getButton, tapButton } from './steps/controls';
 import { openHomeTile } from './steps/openHomeTile';
 import { createPlaylist, openPlaylist } from './steps/playlists';
+import { startReorderDrag } from './steps/startReorderDrag';
 import { expect, test } from './support/fixtures';
 
 const TITLES = ['Fern Light', 'Another Mile of Sky', 'Evening Watering'];
@@ -38,14 +39,21 @@ test('acceptance 9: a playlist of 3 tracks with one removed shows 2 after a rest
   await expect(getTrackRows(page)).toHaveText([/Fern Light/, /Evening Watering/]);
 });
 
-test('the order of a drag by the handle persists after a restart', async ({ app, page, touch }) => {
+test('the order of a drag by the handle persists after a restart', async ({
+  app,
+  page,
+  touch,
+  device,
+}) => {
   await app.open({ musicPermission: 'granted' });
   await createPlaylist(page, 'Drive', TITLES);
   await openDrivePlaylist(page);
   await tapButton(page, 'Edit');
   const handles = getButton(page, /^Reorder/);
 
-  await touch.drag(handles.first(), handles.last(), { holdMs: 100 });
+  await startReorderDrag({ touch, device }, handles.first());
+  await touch.moveTo(handles.last());
+  await touch.release();
   await expect(handles.last()).toHaveAccessibleName('Reorder Fern Light');
   await tapButton(page, 'Done');
   await app.restart();

@@ -4,7 +4,7 @@ import { MEMBER_WITH_PURCHASES } from '../../dev/catalog/testMembers';
 import { followArtists } from '../steps/followArtists';
 import { openHomeTile } from '../steps/openHomeTile';
 import { preloadDownloads } from '../steps/preloadDownloads';
-import { startTileDrag } from '../steps/startTileDrag';
+import { startReorderDrag } from '../steps/startReorderDrag';
 import { expect, test } from '../support/fixtures';
 
 const FOLLOWED_ARTIST_IDS = [
@@ -75,7 +75,7 @@ test('home as a member', async ({ app, page, createMember, touch, device, captur
   await page.getByRole('button', { name: 'Hide Artist News' }).tap();
   await captureScreen('home-edit');
 
-  await startTileDrag({ touch, device }, page.getByTestId('playlists-drag-handle'));
+  await startReorderDrag({ touch, device }, page.getByTestId('playlists-drag-handle'));
   await touch.moveTo(page.getByTestId('purchases-drag-handle'));
   await touch.moveTo({ deltaX: 10, deltaY: 16 });
   await captureScreen('home-edit-dragging');

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from '../steps/controls';
+import { getButton, tapButton } from '../steps/controls';
 import { preloadDownloads } from '../steps/preloadDownloads';
+import { startReorderDrag } from '../steps/startReorderDrag';
 import { expect, test } from '../support/fixtures';
 
 const PHONE_LANDSCAPE_PROJECTS = ['light', 'small-phone'];
@@ -58,7 +59,7 @@ test('player layouts', async ({ page, viewport, captureScreen }, { project }) =>
   await captureScreen('player-landscape-queue');
 });
 
-test('player sheets', async ({ page, touch, captureScreen }) => {
+test('player sheets', async ({ page, touch, device, captureScreen }) => {
   await openPlayer(page);
   await tapButton(page, 'Pause');
   await page.evaluate(() => preview.services.playbackController.setSleepTimer(30));
@@ -69,7 +70,7 @@ test('player sheets', async ({ page, touch, captureScreen }) => {
   await page.getByRole('radio', { name: 'Off' }).tap();
 
   await tapButton(page, 'Queue');
-  await touch.press(page.getByRole('button', { name: 'Reorder Postcard, Unsent' }), 300);
+  await startReorderDrag({ touch, device }, getButton(page, 'Reorder Postcard, Unsent'));
   await captureScreen('queue-dragging');
   await touch.release();
   await tapButton(page, 'Clear');

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from '../steps/controls';
+import { getButton, tapButton } from '../steps/controls';
 import { openHomeTile } from '../steps/openHomeTile';
 import { createPlaylist, openPlaylist } from '../steps/playlists';
 import { waitForPurchases } from '../steps/preloadDownloads';
+import { startReorderDrag } from '../steps/startReorderDrag';
 import { expect, test } from '../support/fixtures';
 
 const DRIVE_TITLES = [
@@ -26,7 +27,7 @@ function recordOnePlayPerSong(page: Page) {
   });
 }
 
-test('playlists of a member', async ({ app, page, touch, createMember, captureScreen }) => {
+test('playlists of a member', async ({ app, page, touch, device, createMember, captureScreen }) => {
   test.slow();
   await app.open({ musicPermission: 'granted', connection: 'cellular' });
   await app.signIn(await createMember());
@@ -56,7 +57,9 @@ test('playlists of a member', async ({ app, page, touch, createMember, captureSc
 
   await tapButton(page, 'Edit');
   await captureScreen('playlist-edit');
-  await touch.press(page.getByRole('button', { name: 'Reorder Another Mile of Sky' }), 100);
+  const dragHandle = getButton(page, 'Reorder Another Mile of Sky');
+  await dragHandle.scrollIntoViewIfNeeded();
+  await startReorderDrag({ touch, device }, dragHandle);
   await touch.moveTo({ deltaY: 84 });
   await captureScreen('playlist-edit-dragging');
   await touch.release();

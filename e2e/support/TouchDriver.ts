@@ -1,4 +1,4 @@
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 16;
 const FRAME_INTERVAL_MS = 16;
@@ -12,8 +12,6 @@ interface Point {
 type Destination = Locator | { deltaX?: number; deltaY?: number };
 
 interface DragOptions {
-  /** The delay after touchStart; a long press needs about 500. */
-  holdMs?: number;
   /** The delay before touchEnd; 0 releases with velocity, as a fling. */
   releaseDelayMs?: number;
 }
@@ -30,9 +28,9 @@ export class TouchDriver {
   async drag(
     source: Locator,
     destination: Destination,
-    { holdMs = 0, releaseDelayMs = 200 }: DragOptions = {},
+    { releaseDelayMs = 200 }: DragOptions = {},
   ) {
-    await this.press(source, holdMs);
+    await this.press(source);
     await this.moveTo(destination);
     await this.page.waitForTimeout(releaseDelayMs);
     await this.release();
@@ -43,11 +41,13 @@ export class TouchDriver {
     return this.drag(listContent, { deltaY: PULL_DISTANCE });
   }
 
-  async press(target: Locator, holdMs = 0) {
+  /** `target` must be on screen, or moving onto it. */
+  async press(target: Locator) {
+    // An opening sheet rests below the screen for a few frames, where it would count as stable.
+    await expect(target).toBeInViewport();
     // This also waits until the target has stopped moving.
     await target.scrollIntoViewIfNeeded();
     await this.dispatchTouch('touchStart', await getCenter(target));
-    await this.page.waitForTimeout(holdMs);
   }
 
   async moveTo(destination: Destination) {

@@ -4,7 +4,7 @@ import type { DeviceInspector } from '../support/DeviceInspector';
 import type { TouchDriver } from '../support/TouchDriver';
 
 /** Presses `target` until the haptic effect that marks the start of a drag. */
-export async function startTileDrag(
+export async function startReorderDrag(
   { touch, device }: { touch: TouchDriver; device: DeviceInspector },
   target: Locator,
 ) {
