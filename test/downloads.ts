@@ -4,7 +4,8 @@ import type { ConnectionType } from '@/platform/networkMonitor';
 import type { Settings } from '@/stores/settingsStore';
 import { selectTransfers } from '@/stores/transferStore';
 
-import { buildAccount, buildProduct } from './factories';
+import type { FixturePurchase } from '../dev/fixtures/fixtureTypes';
+import { buildAccount, buildCatalogTracks, buildProduct } from './factories';
 import type { BodyMode } from './fakes/createFakeFileDownloader';
 import { flushPromises } from './flushPromises';
 import { launchTestApp, type TestApp, type TestAppOptions } from './launchTestApp';
@@ -107,6 +108,16 @@ export async function updateSettings(app: TestApp, changes: Partial<Settings>) {
 export async function refreshPurchases(app: TestApp) {
   await app.purchasesService.refresh();
   await flushPromises();
+}
+
+/** Changes what the store offers, and lets the app read it. */
+export async function replacePurchases(
+  app: TestApp,
+  products: FixturePurchase[],
+  tracks = products.flatMap(buildCatalogTracks),
+) {
+  Object.assign(app.server.data, { products, tracks });
+  await refreshPurchases(app);
 }
 
 export async function switchMember(app: TestApp, memberId: string) {

@@ -1,19 +1,36 @@
-import type { Product } from '@/api/types';
-import { indexById } from '@/core/collections/indexById';
+import type { CatalogTrack } from '@/api/types';
+import { isFormatOffered } from '@/core/downloads/downloadQuality';
 import { getAvailability } from '@/core/downloads/downloadStatus';
 
 import { selectMayBeRegistered, type CarryOverState } from './carryOverStore';
+import type { DownloadedProduct } from './downloadStore';
 import type { PurchasesState } from './purchasesStore';
+import { selectCatalogEntry } from './selectCatalogEntry';
 import { selectHasData } from './syncState';
 
-/** Without the member's lists, as after a sign-out, the product's saved eligibility applies. */
+/** Without the member's lists, as after a sign-out, the download's saved metadata applies. */
+export function selectDownloadableTracks(
+  purchases: PurchasesState,
+  carryOver: CarryOverState,
+  download: DownloadedProduct,
+): CatalogTrack[] {
+  const entry = selectHasData(purchases)
+    ? selectCatalogEntry(purchases, download.product.id)
+    : download;
+  const availability = getAvailability(entry?.product, selectMayBeRegistered(carryOver));
+  if (!entry || availability !== 'downloadable') return [];
+  // The saved tracks include those that the store has withdrawn.
+  return entry.tracks.filter(({ id }) => entry.product.trackIds.includes(id));
+}
+
+/** True when the store would deliver every file of `download` again, in no lower format. */
 export function selectCanDownloadAgain(
   purchases: PurchasesState,
   carryOver: CarryOverState,
-  savedProduct: Product,
+  download: DownloadedProduct,
 ): boolean {
-  const product = selectHasData(purchases)
-    ? indexById(purchases.products).get(savedProduct.id)
-    : savedProduct;
-  return getAvailability(product, selectMayBeRegistered(carryOver)) === 'downloadable';
+  const tracks = selectDownloadableTracks(purchases, carryOver, download);
+  return [...download.files].every(([trackId, { format }]) =>
+    tracks.some((track) => track.id === trackId && isFormatOffered(track, format)),
+  );
 }

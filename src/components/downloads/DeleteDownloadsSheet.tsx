@@ -20,10 +20,10 @@ function DeleteAllConfirmation({ onDeleted, onClose }: DeleteAllConfirmationProp
   const { downloadService, downloadStore } = useServices();
   const downloads = [...useStore(downloadStore, (state) => state.products).values()];
   const canDownloadAgain = useCanDownloadAgain();
-  const replaceable = downloads.filter(({ product }) => canDownloadAgain(product));
+  const replaceable = downloads.filter(canDownloadAgain);
   const keptProducts = downloads
-    .map(({ product }) => product)
-    .filter((product) => !canDownloadAgain(product));
+    .filter((download) => !canDownloadAgain(download))
+    .map(({ product }) => product);
 
   function deleteReplaceable() {
     downloadService.cancelPendingTransfers();

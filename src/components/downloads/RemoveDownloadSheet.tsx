@@ -22,7 +22,7 @@ export function RemoveDownloadSheet({
   if (!download) return null;
 
   const { product, files } = download;
-  if (!canDownloadAgain(product))
+  if (!canDownloadAgain(download))
     return <PermanentDeletionSheet products={[product]} onClose={onClose} />;
   return (
     <ConfirmationSheet

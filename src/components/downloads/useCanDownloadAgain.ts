@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
 
-import type { Product } from '@/api/types';
 import { useServices } from '@/hooks/useServices';
+import type { DownloadedProduct } from '@/stores/downloadStore';
 import { selectCanDownloadAgain } from '@/stores/selectCanDownloadAgain';
 
-export function useCanDownloadAgain(): (savedProduct: Product) => boolean {
+export function useCanDownloadAgain(): (download: DownloadedProduct) => boolean {
   const { carryOverStore, purchasesStore } = useServices();
   const purchases = useStore(purchasesStore);
   const carryOver = useStore(carryOverStore);
-  return (savedProduct) => selectCanDownloadAgain(purchases, carryOver, savedProduct);
+  return (download) => selectCanDownloadAgain(purchases, carryOver, download);
 }

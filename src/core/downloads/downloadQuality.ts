@@ -15,6 +15,16 @@ export function canUpgrade(offeredFormat: MediaFormat, file: DownloadedFile | un
   return offeredFormat.quality === 'hiRes' && file?.format.quality === 'k320';
 }
 
+/** True when the store still delivers `format`, or a better one of the same kind. */
+export function isFormatOffered(offeredFormat: MediaFormat, format: MediaFormat): boolean {
+  if (format.quality === 'k320') return offeredFormat.quality !== 'video';
+  return (
+    offeredFormat.quality === format.quality &&
+    (offeredFormat.bitDepth ?? 0) >= (format.bitDepth ?? 0) &&
+    (offeredFormat.sampleRateHz ?? 0) >= (format.sampleRateHz ?? 0)
+  );
+}
+
 /** A product shows the format being downloaded, else its lowest on this phone, else the offered one. */
 export function getDisplayedFormat(
   offeredFormat: MediaFormat,

@@ -7,7 +7,7 @@ import { enqueueTransfer, failTransfer } from '@/core/downloads/transitions';
 import type { LyricLine } from '@/core/lyrics/lyrics';
 import type { ServiceContext } from '@/services/serviceContext';
 import { observeStore } from '@/stores/observeStore';
-import { selectCanDownloadAgain } from '@/stores/selectCanDownloadAgain';
+import { selectDownloadableTracks } from '@/stores/selectCanDownloadAgain';
 import { selectCatalogEntry } from '@/stores/selectCatalogEntry';
 import { selectTransfers } from '@/stores/transferStore';
 
@@ -105,9 +105,14 @@ export function createDownloadService(context: ServiceContext) {
   }
 
   function canDownloadAgain(trackId: string): boolean {
-    const product = findDownload(trackId)?.product;
-    if (!product) return false;
-    return selectCanDownloadAgain(purchasesStore.getState(), carryOverStore.getState(), product);
+    const download = findDownload(trackId);
+    if (!download) return false;
+    const tracks = selectDownloadableTracks(
+      purchasesStore.getState(),
+      carryOverStore.getState(),
+      download,
+    );
+    return tracks.some(({ id }) => id === trackId);
   }
 
   function reportDeletionError(): void {

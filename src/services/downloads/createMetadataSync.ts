@@ -6,6 +6,7 @@ import type { CatalogEntry } from '@/stores/downloadStore';
 import { selectIsOffline } from '@/stores/environmentStore';
 import { observeStore } from '@/stores/observeStore';
 import { selectCatalogEntry } from '@/stores/selectCatalogEntry';
+import { selectHasData } from '@/stores/syncState';
 
 import { fetchMissingAttachments } from './attachments';
 import type { DownloadRepository } from './createDownloadRepository';
@@ -36,9 +37,21 @@ export function createMetadataSync(context: ServiceContext, repository: Download
     return fetchMissingAttachments(memberApi, { product, tracks: downloadedTracks }, download);
   }
 
+  /** After a sign-out only the saved eligibility tells that a deletion would be permanent. */
+  async function recordRemovedPurchase(productId: string): Promise<void> {
+    const isRecorded = getDownload(productId)?.product.downloadEligibility === 'none';
+    if (isRecorded || !selectHasData(purchasesStore.getState())) return;
+    await repository.updateProduct(productId, async (directory) => {
+      const download = getDownload(productId);
+      if (!download) return;
+      const product = { ...download.product, downloadEligibility: 'none' as const };
+      await directory.saveMetadata({ product, tracks: download.tracks }, []);
+    });
+  }
+
   async function syncProduct(productId: string): Promise<void> {
     const purchase = selectCatalogEntry(purchasesStore.getState(), productId);
-    if (!purchase) return;
+    if (!purchase) return recordRemovedPurchase(productId);
     if (!getDownload(productId)) {
       await repository.updateProduct(productId, async (directory) => {
         const needsRepair = !getDownload(productId) && (await directory.hasContainer());
