@@ -17,6 +17,15 @@ test('announces a finished album once, with the success haptic', async () => {
   expect(platform.haptics.trigger.mock.calls).toEqual([['success']]);
 });
 
+test('names the track while its album is incomplete', async () => {
+  const { downloadService, platform } = await launchMemberApp({ products });
+
+  await downloadService.downloadTracks(['product-1-2']);
+  await flushPromises();
+
+  expect(platform.announceToScreenReader.mock.calls).toEqual([['Harbour Lights 2 downloaded']]);
+});
+
 test('reports a failed album once, with the refusal haptic', async () => {
   const { platform, snackbarStore } = await launchWithDownload('reset', { products });
 

@@ -1,4 +1,6 @@
+import type { Product } from '@/api/types';
 import { indexById } from '@/core/collections/indexById';
+import { countMissingTracks } from '@/core/downloads/downloadedFile';
 import { isPending, type Transfer } from '@/core/downloads/transfer';
 import { formatCount } from '@/core/format/formatCount';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -8,8 +10,22 @@ function isBacklogTransfer({ priority }: Transfer): boolean {
   return priority === 'backlog';
 }
 
+/** Returns the product's title if it is complete, and otherwise the track's. */
+function getDownloadedTitle(
+  { downloadStore }: ServiceContext,
+  product: Product,
+  trackId: string,
+): string {
+  const download = downloadStore.getState().products.get(product.id);
+  const track = download?.tracks.find(({ id }) => id === trackId);
+  return track && countMissingTracks(product, download) > 0 ? track.title : product.title;
+}
+
 /** Called when `transfer` has ended. Reports once per requested product, and once per backlog. */
-export function announceOutcome(context: ServiceContext, { productId, priority }: Transfer): void {
+export function announceOutcome(
+  context: ServiceContext,
+  { productId, trackId, priority }: Transfer,
+): void {
   const { platform, environmentStore, purchasesStore, snackbarStore, transferStore } = context;
   const state = transferStore.getState();
   const isBacklog = priority === 'backlog';
@@ -27,7 +43,9 @@ export function announceOutcome(context: ServiceContext, { productId, priority }
   if (remainingTransfers.length === 0) {
     platform.haptics.trigger('success');
     platform.announceToScreenReader(
-      isBacklog ? 'Downloads finished' : `${product.title} downloaded`,
+      isBacklog
+        ? 'Downloads finished'
+        : `${getDownloadedTitle(context, product, trackId)} downloaded`,
     );
     return;
   }
