@@ -113,6 +113,17 @@ test('asks for a sign-in while the downloads are locked', async () => {
   expect(screen.getByText('Sign in to play your purchases')).toBeOnTheScreen();
 });
 
+test('opens sign-in from a missing track of a locked album', async () => {
+  const { sessionService } = await renderAlbum({
+    arrange: (app) => app.downloadService.downloadTracks(['album-1']),
+  });
+  await actAndFlush(sessionService.signOut);
+
+  await pressButton(/^Harbour Lights 2.*Not downloaded/);
+
+  expect(screen.getByRole('button', { name: 'Manage account' })).toBeOnTheScreen();
+});
+
 test('says so when the album has left the library', async () => {
   await renderAlbum({ products: [] });
 

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { TrackDownloadControl } from '@/components/downloads/TrackDownloadControl';
 import { useDownloadAction } from '@/components/downloads/useDownloadAction';
@@ -18,6 +19,7 @@ import { hasLocalFile, isPlayable, type Track } from '@/core/library/track';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAvailability } from '@/hooks/useAvailability';
 import { useIsCurrentTrack } from '@/hooks/useIsCurrentTrack';
+import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 
@@ -52,6 +54,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({
   onMenuPress,
 }: AlbumTrackRowProps) {
   const navigation = useAppNavigation();
+  const isSignedOut = useStore(useServices().authStore, (state) => state.member === undefined);
   const isCurrent = useIsCurrentTrack(track.id);
   // A store album's id is its product id.
   const downloadAvailability = useAvailability(album.id);
@@ -60,7 +63,7 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({
 
   function handlePress() {
     if (track.availability === 'playable') onPlay(track);
-    else if (track.availability === 'locked') navigation.navigate('SignIn');
+    else if (isSignedOut) navigation.navigate('SignIn');
     else runDownloadAction({ kind: downloadAvailability });
   }
 
