@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { AuthBrowser } from './authBrowser';
+import type { BackgroundTimer } from './backgroundTimer';
 import type { ChunkDecryptor } from './chunkDecryptor';
 import type { DeviceLibrary } from './deviceLibrary';
 import type { ExternalFile } from './externalFile';
@@ -36,6 +37,8 @@ export interface PlatformAdapters {
   fileDownloader: FileDownloader;
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;
+  /** Only Android needs one: it stops JavaScript timers while the app runs in the background. */
+  backgroundTimer?: BackgroundTimer;
   authBrowser: AuthBrowser;
 
   chunkDecryptor: ChunkDecryptor;

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { createFakeAuthBrowser } from './createFakeAuthBrowser';
+import { createFakeBackgroundTimer } from './createFakeBackgroundTimer';
 import { createFakeDeviceLibrary } from './createFakeDeviceLibrary';
 import { createFakeForegroundMonitor, createFakeNetworkMonitor } from './createFakeEnvironment';
 import { createFakeFileDownloader } from './createFakeFileDownloader';
@@ -26,6 +27,7 @@ export function createFakePlatform(server: FakeServer, phone: FakePhone) {
     fileDownloader: createFakeFileDownloader(server, phone),
     networkMonitor: createFakeNetworkMonitor(phone),
     foregroundMonitor: createFakeForegroundMonitor(),
+    backgroundTimer: createFakeBackgroundTimer(),
     authBrowser: createFakeAuthBrowser(),
     chunkDecryptor: { ...paddingChunkDecryptor },
     getRandomBytes: async (byteCount: number) => new Uint8Array(randomBytes(byteCount)),

@@ -3,6 +3,7 @@ import * as KeepAwake from 'expo-keep-awake';
 import { Appearance, Platform } from 'react-native';
 
 import { createNativeAdapters } from './createNativeAdapters';
+import { deviceMediaModule } from './deviceMediaModule';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('axios', () => ({ getAdapter: (name) => `${name} adapter` }));
@@ -15,12 +16,20 @@ jest.mock('./createFileDownloader');
 jest.mock('./createMediaSession', () => ({ createMediaSession: jest.fn() }));
 jest.mock('./createNetworkMonitor', () => ({ createNetworkMonitor: jest.fn() }));
 jest.mock('./deviceLibrary', () => ({}));
-jest.mock('./deviceMediaModule', () => ({}));
+jest.mock('./deviceMediaModule', () => ({ deviceMediaModule: { waitWithWakeLock: jest.fn() } }));
 jest.mock('./getBaseUrls');
 
 test('has a system device id on Android only', () => {
   expect(createNativeAdapters().systemDeviceId).toBe(
     Platform.select({ android: 'android-id', ios: undefined }),
+  );
+});
+
+test('has a native background timer on Android only', async () => {
+  await createNativeAdapters().backgroundTimer?.waitFor(1_000);
+
+  expect(deviceMediaModule.waitWithWakeLock.mock.calls).toEqual(
+    Platform.select({ android: [[1_000]], ios: [] }),
   );
 });
 

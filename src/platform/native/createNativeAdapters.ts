@@ -9,6 +9,7 @@ import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native';
 
 import type { PlatformAdapters } from '@/platform/platformAdapters';
 
+import { androidBackgroundTimer } from './androidBackgroundTimer';
 import { authBrowser } from './authBrowser';
 import { chunkDecryptor } from './chunkDecryptor';
 import { createFileDownloader } from './createFileDownloader';
@@ -43,6 +44,7 @@ export function createNativeAdapters(): PlatformAdapters {
     fileDownloader: createFileDownloader(documentStorage),
     networkMonitor: createNetworkMonitor(),
     foregroundMonitor,
+    backgroundTimer: Platform.OS === 'android' ? androidBackgroundTimer : undefined,
     authBrowser,
 
     chunkDecryptor,

@@ -9,6 +9,8 @@ interface DeviceMediaModule {
   readEmbeddedLyrics(persistentId: string): Promise<string | null>;
   /** iOS only. */
   excludeFromBackup(directoryUri: string): Promise<void>;
+  /** Android only. */
+  waitWithWakeLock(durationMs: number): Promise<void>;
 }
 
 export const deviceMediaModule = requireNativeModule<DeviceMediaModule>('DeviceMedia');

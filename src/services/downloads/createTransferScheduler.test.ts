@@ -138,15 +138,37 @@ describe('with frozen timers', () => {
     expect(listDownloadedTrackIds(app)).toHaveLength(50);
   });
 
-  test("ends a backoff on another task's progress", async () => {
-    const app = await launchWithDownload('silent', { products: [buildAlbum('product-1', 2)] });
-    await setBodyMode(app, 'reset', 'product-1-1');
-    await setBodyMode(app, 'complete', 'product-1-1');
-    jest.setSystemTime(Date.now() + RETRY_DELAYS_MS[0]);
+  test('finishes a backlog after an outage has put every transfer in a backoff', async () => {
+    const products = Array.from({ length: 30 }, (_, index) => buildAlbum(`album-${index}`, 10));
+    const app = await launchMemberApp({ products });
+    app.platform.foregroundMonitor.setForeground(false);
+    app.server.setResponseMode('offline');
+    await app.downloadService.downloadBacklog(products.map(({ id }) => id));
+    await flushPromises();
+    expect(listFailureCounts(app)).toEqual(Array(300).fill(1));
 
-    await setBodyMode(app, 'stalled', 'product-1-2');
+    app.server.setResponseMode('normal');
+    await app.platform.backgroundTimer.advanceTime(RETRY_DELAYS_MS[0]);
 
-    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+    expect(listDownloadedTrackIds(app)).toHaveLength(300);
+  });
+
+  test('makes all three retries', async () => {
+    const app = await launchWithDownload('reset');
+    app.platform.foregroundMonitor.setForeground(false);
+
+    await app.platform.backgroundTimer.advanceTime(TOTAL_BACKOFF_MS);
+
+    expect(app.phone.downloadSession.startedTrackIds).toHaveLength(4);
+  });
+
+  test('stops the background timer when no backoff remains', async () => {
+    const app = await launchWithDownload('reset');
+    await setBodyMode(app, 'stalled');
+
+    await app.platform.backgroundTimer.advanceTime(2 * RETRY_DELAYS_MS[0]);
+
+    expect(app.platform.backgroundTimer.pendingWaits.size).toBe(0);
   });
 
   test('ends a backoff on returning to the foreground', async () => {

@@ -3,7 +3,7 @@ import { getWaitReason } from '@/core/downloads/getWaitReason';
 import { hasStalled } from '@/core/downloads/hasStalled';
 import { planTransitions, type SchedulingConditions } from '@/core/downloads/planTransitions';
 import { getTask, isPending, type Transfer } from '@/core/downloads/transfer';
-import { markReceived, retryTransfer } from '@/core/downloads/transitions';
+import { isInBackoff, markReceived, retryTransfer } from '@/core/downloads/transitions';
 import type { DownloadEvent } from '@/platform/fileDownloader';
 import type { ServiceContext } from '@/services/serviceContext';
 import { selectHasActiveSession } from '@/stores/authStore';
@@ -36,7 +36,6 @@ export function createTransferScheduler(
   const getTransfers = () => selectSchedulableTransfers(transferStore.getState());
   let lastEventAt = 0;
   let foregroundedAt = 0;
-  let reconciledAt = 0;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function readConditions(): SchedulingConditions {
@@ -63,7 +62,6 @@ export function createTransferScheduler(
     clearTimeout(timeoutId);
     if (!transferStore.getState().isRestored) return grants.evictUnusedGrants([]);
     const conditions = readConditions();
-    reconciledAt = conditions.now;
 
     if (environmentStore.getState().isForeground) retryStalledTransfers(conditions.now);
     const changedTransfers = planTransitions(getTransfers(), conditions);
@@ -77,6 +75,16 @@ export function createTransferScheduler(
     if (!transfers.some(isAwaitingStep)) tasks.acknowledgeEndedTasks();
     if (!conditions.isWaiting && transfers.some(isPending))
       timeoutId = setTimeout(reconcile, RECONCILE_INTERVAL_MS);
+    if (transfers.some((transfer) => isInBackoff(transfer, conditions.now)))
+      void scheduleBackgroundReconcile();
+  });
+
+  // Android stops `setTimeout` in the background, and during a backoff no task may be left to emit
+  // an event.
+  const scheduleBackgroundReconcile = coalesceCalls(async () => {
+    if (!platform.backgroundTimer) return;
+    await platform.backgroundTimer.waitFor(RECONCILE_INTERVAL_MS);
+    void reconcile();
   });
 
   function handleTaskEnd(event: Extract<DownloadEvent, { type: 'complete' | 'error' }>): void {
@@ -95,8 +103,6 @@ export function createTransferScheduler(
 
     const receivedBytes = event.type === 'progress' ? event.receivedBytes : 0;
     setProgress(event.taskId, { receivedBytes, updatedAt: lastEventAt });
-    // Progress replaces the timer, which Android stops in the background.
-    if (lastEventAt - reconciledAt >= RECONCILE_INTERVAL_MS) void reconcile();
   }
 
   function handleForegroundChange(isForeground: boolean): void {
