@@ -1,7 +1,7 @@
 /** Runs in the page. Describes each control that has no label or a target under 44 × 44. */
 export function findInaccessibleControls(): string[] {
   const MIN_TARGET_SIZE = 44;
-  const ROLES = ['button', 'link', 'tab', 'switch', 'checkbox', 'radio', 'menuitem'];
+  const ROLES = ['button', 'link', 'tab', 'switch', 'checkbox', 'radio', 'menuitem', 'slider'];
   const selector = ['input', ...ROLES.map((role) => `[role="${role}"]`)].join();
 
   return [...document.querySelectorAll<HTMLElement>(selector)]

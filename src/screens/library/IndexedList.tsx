@@ -10,12 +10,15 @@ import {
   type LetterSection,
   type SortedList,
 } from '@/core/library/sortedList';
-import { spacing } from '@/theme/dimensions';
+import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 
-import { gridStyles } from './albumGrid';
+import { GRID_PADDING, gridStyles } from './albumGrid';
 import { LetterIndex } from './LetterIndex';
 import { useScrollToIndex } from './useScrollToIndex';
+
+/** Widens the right screen margin to the touch target of the letter index. */
+const INDEX_PADDING = sizes.touchTarget - spacing.screenMargin;
 
 export interface IndexedListProps<Item> {
   list: SortedList<Item>;
@@ -43,6 +46,7 @@ export function IndexedList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollToIndex = useScrollToIndex(listRef);
   const [scrolledLetter, setScrolledLetter] = useState<string>();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const currentSection = sections.find(({ letter }) => letter === scrolledLetter) ?? sections[0];
   const headerLetters = new Map(sections.map(({ startIndex, letter }) => [startIndex, letter]));
   const isGrid = columnCount > 1;
@@ -77,9 +81,15 @@ export function IndexedList<Item extends { id: string }>({
         keyExtractor={(item) => item.id}
         getItemType={(_, index) => (headerLetters.has(index) ? 'firstOfSection' : 'item')}
         renderItem={({ item, index }) => (isGrid ? renderItem(item) : renderRow(item, index))}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+            {header}
+          </View>
+        }
         ListHeaderComponentStyle={isGrid && gridStyles.fullWidth}
-        contentContainerStyle={isGrid && gridStyles.grid}
+        contentContainerStyle={
+          isGrid && [gridStyles.grid, currentSection && styles.gridBesideIndex]
+        }
         showsVerticalScrollIndicator={!currentSection}
         onScroll={updateScrolledLetter}
       />
@@ -87,6 +97,7 @@ export function IndexedList<Item extends { id: string }>({
         <LetterIndex
           sections={sections}
           currentSection={currentSection}
+          topInset={headerHeight}
           onSelect={scrollToSection}
         />
       )}
@@ -95,6 +106,8 @@ export function IndexedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  rowBesideIndex: { paddingRight: spacing[10] },
+  // The touch target of a row's menu button extends 6 into the margin.
+  rowBesideIndex: { paddingRight: INDEX_PADDING + spacing[6] },
+  gridBesideIndex: { paddingRight: GRID_PADDING + INDEX_PADDING },
   letter: { paddingHorizontal: spacing.screenMargin, paddingTop: spacing[8] },
 });

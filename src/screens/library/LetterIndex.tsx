@@ -18,6 +18,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface LetterIndexProps {
   sections: LetterSection[];
   currentSection: LetterSection;
+  /** The height at the top of the list that the index leaves free. */
+  topInset: number;
   onSelect: (section: LetterSection) => void;
 }
 
@@ -25,7 +27,7 @@ function LetterSlot({ letters, currentLetter }: { letters: string[]; currentLett
   const styles = useStyles();
   const isCurrent = letters.includes(currentLetter);
   return (
-    <View style={[layoutStyles.fill, layoutStyles.centerChildren]}>
+    <View style={styles.slot}>
       <View style={[layoutStyles.centerChildren, styles.circle, isCurrent && styles.currentCircle]}>
         <AppText
           variant="labelSmall"
@@ -41,7 +43,7 @@ function LetterSlot({ letters, currentLetter }: { letters: string[]; currentLett
 }
 
 /** A tap or a drag along it scrolls to a letter. Screen readers adjust it like a slider. */
-export function LetterIndex({ sections, currentSection, onSelect }: LetterIndexProps) {
+export function LetterIndex({ sections, currentSection, topInset, onSelect }: LetterIndexProps) {
   const styles = useStyles();
   const { haptics } = usePlatform();
   const bottomBarsInset = useContext(BottomBarsInsetContext);
@@ -77,7 +79,7 @@ export function LetterIndex({ sections, currentSection, onSelect }: LetterIndexP
 
   return (
     <View
-      style={[styles.bounds, { bottom: bottomBarsInset }]}
+      style={[styles.bounds, { top: topInset, bottom: bottomBarsInset }]}
       onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
     >
       <GestureDetector gesture={gesture}>
@@ -89,7 +91,7 @@ export function LetterIndex({ sections, currentSection, onSelect }: LetterIndexP
           aria-valuetext={currentSection.letter}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={selectAdjacentSection}
-          style={{ height }}
+          style={[styles.touchTarget, { height }]}
         >
           {slots.map((slot) => (
             <LetterSlot key={slot[0]} letters={slot} currentLetter={currentSection.letter} />
@@ -110,13 +112,13 @@ export function LetterIndex({ sections, currentSection, onSelect }: LetterIndexP
 const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   bounds: {
     position: 'absolute',
-    top: sizes.touchTarget,
     right: 0,
-    width: spacing[24],
-    marginBottom: spacing[8],
+    marginVertical: spacing[8],
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  touchTarget: { width: sizes.touchTarget },
+  slot: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing[4] },
   circle: { width: SLOT_SIZE, height: SLOT_SIZE, borderRadius: radii.full },
   currentCircle: { backgroundColor: colors.accentSolid },
   letter: { fontSize: 10 },

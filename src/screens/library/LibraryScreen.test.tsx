@@ -3,6 +3,7 @@ import { selectCurrentTrackId } from '@/stores/queueStore';
 import { downloadProduct } from '@test/downloads';
 import { buildAudioItem, buildProduct } from '@test/factories';
 import { actAndFlush, pressButton, pressElement, renderApp } from '@test/renderApp';
+import { setWindowSize } from '@test/renderPlayer';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const REFUSAL_MESSAGE = 'Allow music access to see your other tracks';
@@ -23,6 +24,8 @@ function renderLibrary(options = {}) {
 function getListedTitles() {
   return screen.getAllByText(/Motel Postcards|Detour Signs/).map((text) => text.props.children);
 }
+
+beforeEach(() => setWindowSize('phone'));
 
 test('names the source of each song', async () => {
   await renderLibrary(MEMBER_WITH_DOWNLOAD);
@@ -64,6 +67,15 @@ test.each([
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
 
+test('keeps the selected tab when the phone rotates', async () => {
+  await renderLibrary();
+  await pressElement(screen.getByRole('tab', { name: 'Albums' }));
+
+  await actAndFlush(() => setWindowSize('phoneLandscape'));
+
+  expect(screen.getByRole('tab', { name: 'Albums' })).toBeSelected();
+});
+
 test('a locked song opens the sign-in', async () => {
   const { sessionService } = await renderLibrary(MEMBER_WITH_DOWNLOAD);
   await actAndFlush(sessionService.signOut);
@@ -91,12 +103,22 @@ test('the track menu leads to the playlist choice', async () => {
   expect(screen.getByText('New playlist')).toBeOnTheScreen();
 });
 
-test('a screen reader steps through the letter index', async () => {
+async function renderLetterIndex() {
   const audioItems = Array.from({ length: 30 }, (_, index) =>
     buildAudioItem({ id: String(index), title: index === 0 ? 'サクラ' : `Amber ${index}` }),
   );
   await renderLibrary({ audioItems });
-  const letterIndex = screen.getByRole('adjustable', { name: 'Letter index' });
+  return screen.getByRole('adjustable', { name: 'Letter index' });
+}
+
+test('the letter index is as wide as a touch target', async () => {
+  const letterIndex = await renderLetterIndex();
+
+  expect(letterIndex).toHaveStyle({ width: 44 });
+});
+
+test('a screen reader steps through the letter index', async () => {
+  const letterIndex = await renderLetterIndex();
 
   await actAndFlush(() =>
     fireEvent(letterIndex, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),

@@ -7,7 +7,7 @@ const MIN_COVER_SIZE = 160;
 const COLUMN_GAP = spacing[12];
 
 /** Each cell pads half of the gap, and the grid pads the rest of the screen margin. */
-const GRID_PADDING = spacing.screenMargin - COLUMN_GAP / 2;
+export const GRID_PADDING = spacing.screenMargin - COLUMN_GAP / 2;
 
 export function getColumnCount(containerWidth: number): number {
   const gridWidth = Math.min(containerWidth, sizes.contentMaxWidth) - 2 * GRID_PADDING;
