@@ -4,22 +4,33 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetModalProps,
 } from '@gorhom/bottom-sheet';
-import { use, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  use,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { Easing, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { motion } from '@/theme/effects';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { useTheme } from '@/theme/useTheme';
 
-import { SheetContainer } from './SheetContainer';
+import { FADE_ANIMATION, SheetContainer } from './SheetContainer';
 import { SheetPhaseProvider, type SheetPhaseHandle } from './SheetPhaseProvider';
 import { OpenSheetCountContext } from './SheetProvider';
 import { useAndroidBackHandler } from './useAndroidBackHandler';
 
 const OPEN_ANIMATION = { ...motion.springs.sheet, overshootClamping: true };
 const CLOSE_ANIMATION = { duration: motion.durationsMs.sheetClose, easing: Easing.in(Easing.quad) };
+/** Keeps the sheet in place, and mounted, until `SheetContainer` has faded out. */
+const HOLD_ANIMATION = { ...FADE_ANIMATION, easing: Easing.steps(1, false) };
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { colors } = useTheme();
@@ -50,6 +61,8 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const phaseRef = useRef<SheetPhaseHandle>(null);
+  const isMotionReduced = useReducedMotion();
+  const [fadesOut, setFadesOut] = useState(false);
   const addToOpenSheetCount = use(OpenSheetCountContext);
   useAndroidBackHandler(onClose);
 
@@ -66,9 +79,18 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
     sheet?.present();
     return () => {
       markClosing();
-      sheet?.dismiss(CLOSE_ANIMATION);
+      sheet?.dismiss(isMotionReduced ? HOLD_ANIMATION : CLOSE_ANIMATION);
     };
-  }, []);
+  }, [isMotionReduced]);
+
+  const renderContainer = useCallback(
+    (containerProps: PropsWithChildren) => (
+      <SheetPhaseProvider ref={phaseRef}>
+        <SheetContainer {...containerProps} />
+      </SheetPhaseProvider>
+    ),
+    [],
+  );
 
   // After an unmount, a late `onClose` could close the sheet that the caller opened next.
   function handleDismiss() {
@@ -77,7 +99,14 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
   }
 
   function handleSnap(snapIndex: number) {
-    if (snapIndex === 0) phaseRef.current?.setPhase('open');
+    if (snapIndex !== 0) return;
+    phaseRef.current?.setPhase('open');
+    setFadesOut(isMotionReduced);
+  }
+
+  // After a drag or a tap on the backdrop, the library closes the sheet with `animationConfigs`.
+  function handleAnimationStart(_fromIndex: number, toIndex: number) {
+    if (fadesOut && toIndex === -1) phaseRef.current?.setPhase('closing');
   }
 
   return (
@@ -85,7 +114,7 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
       ref={sheetRef}
       stackBehavior="push"
       topInset={insets.top}
-      animationConfigs={OPEN_ANIMATION}
+      animationConfigs={fadesOut ? HOLD_ANIMATION : OPEN_ANIMATION}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       // By default the sheet is a single accessibility element, which hides its controls.
@@ -93,14 +122,13 @@ export function SheetPresenter({ onClose, children, ...sheetProps }: SheetPresen
       accessibilityRole={null}
       accessibilityLabel={null}
       backdropComponent={SheetBackdrop}
-      containerComponent={SheetContainer}
+      containerComponent={renderContainer}
+      onAnimate={handleAnimationStart}
       onChange={handleSnap}
       onDismiss={handleDismiss}
       {...sheetProps}
     >
-      <ThemeProvider colorScheme={colorScheme}>
-        <SheetPhaseProvider ref={phaseRef}>{children}</SheetPhaseProvider>
-      </ThemeProvider>
+      <ThemeProvider colorScheme={colorScheme}>{children}</ThemeProvider>
     </BottomSheetModal>
   );
 }
