@@ -58,6 +58,18 @@ function PhoneSwitches() {
         description="Generated tracks for trying a large library."
         valuesByLabel={{ None: 0, '1,000': 1_000, '5,000': 5_000, '20,000': 20_000 }}
       />
+      <SwitchRow
+        name="fontScale"
+        title="Text size"
+        description="A change reloads the preview."
+        valuesByLabel={{ '100%': 1, '130%': 1.3, '200%': 2 }}
+      />
+      <SwitchRow
+        name="isLaunchFailing"
+        title="Launch"
+        description="Applies when the preview is next loaded."
+        valuesByLabel={{ Succeeds: false, Fails: true }}
+      />
     </div>
   );
 }

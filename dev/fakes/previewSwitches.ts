@@ -9,6 +9,8 @@ export const previewSwitchesSchema = z.object({
   isStorageFull: z.boolean().catch(false),
   musicPermission: z.enum(['undetermined', 'granted', 'denied', 'blocked']).catch('undetermined'),
   extraDeviceTrackCount: z.int().min(0).catch(0),
+  fontScale: z.number().positive().catch(1),
+  isLaunchFailing: z.boolean().catch(false),
 });
 
 export type PreviewSwitches = z.infer<typeof previewSwitchesSchema>;

@@ -57,6 +57,11 @@ body,
 /* env() cannot be assigned, so this sets the padding that react-native-safe-area-context measures. */
 body > div[style*='safe-area-inset'] {
   padding: 47px 0 24px !important;
+
+  /* A phone with a notch, in landscape. */
+  @media (width > 800px) and (height < 480px) {
+    padding: 0 47px 21px !important;
+  }
 }
 
 /* A browser takes the weight of a fallback font from font-weight, which the app never sets. */

@@ -9,3 +9,12 @@ test('a render error', async ({ app, page, consoleMonitor, captureScreen }) => {
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await captureScreen('app-error');
 });
+
+test('a failed launch', async ({ app, page, consoleMonitor, captureScreen }) => {
+  consoleMonitor.allowMessage(/isLaunchFailing/);
+
+  await app.open({ isLaunchFailing: true });
+
+  await expect(page.getByText("Otodana couldn't start")).toBeVisible();
+  await captureScreen('launch-failed');
+});

@@ -14,6 +14,7 @@ export class AppDriver {
   constructor(
     private readonly page: Page,
     private readonly endpoints: Endpoints,
+    private readonly defaultSwitches: Partial<PreviewSwitches> = {},
   ) {}
 
   /** Launches a fresh install. */
@@ -21,7 +22,7 @@ export class AppDriver {
     await this.page.routeWebSocket(METRO_RELOAD_SOCKETS, () => undefined);
     // An empty page of the preview's origin gives access to its localStorage before the launch.
     await this.page.goto(AUTH_CALLBACK_PATH);
-    await this.setSwitches(switches);
+    await this.setSwitches({ ...this.defaultSwitches, ...switches });
     await this.launch();
   }
 

@@ -6,6 +6,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createAdminClient, type AdminClient } from '../../dev/catalog/adminClient';
 import { seedMember } from '../../dev/catalog/seedMember';
 import { MEMBER_WITH_PURCHASES, type TestMember } from '../../dev/catalog/testMembers';
+import type { PreviewSwitches } from '../../dev/fakes/previewSwitches';
 import { ROOT_DIRECTORY } from '../../dev/scripts/paths';
 import { ADMIN_API_KEY, createEndpoints, type Endpoints } from '../../dev/scripts/settings';
 import { AppDriver } from './AppDriver';
@@ -16,6 +17,11 @@ import { TouchDriver } from './TouchDriver';
 import { writeStableScreenshot } from './writeStableScreenshot';
 
 export { expect };
+
+export interface ProjectOptions {
+  /** The switches that `app.open` sets in every test of a project. */
+  defaultSwitches: Partial<PreviewSwitches>;
+}
 
 interface Fixtures {
   app: AppDriver;
@@ -32,8 +38,11 @@ interface Fixtures {
   captureScreen(name: string): Promise<void>;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  app: ({ page, endpoints }, use) => use(new AppDriver(page, endpoints)),
+export const test = baseTest.extend<ProjectOptions & Fixtures>({
+  defaultSwitches: [{}, { option: true }],
+
+  app: ({ page, endpoints, defaultSwitches }, use) =>
+    use(new AppDriver(page, endpoints, defaultSwitches)),
   touch: async ({ page, context }, use) =>
     use(new TouchDriver(page, await context.newCDPSession(page))),
   device: ({ page }, use) => use(new DeviceInspector(page)),

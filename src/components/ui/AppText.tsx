@@ -1,8 +1,11 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { use } from 'react';
+import { StyleSheet, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
 import { MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
+
+import { TextComponentsContext } from './TextComponentsContext';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,6 +24,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
+  const { Text } = use(TextComponentsContext);
   const { colors, typography } = useTheme();
   return (
     <Text

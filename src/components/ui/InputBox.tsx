@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { use, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '@/theme/createThemedStyles';
 import { MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
+import { TextComponentsContext } from './TextComponentsContext';
 import { useSheetAwareInput, type ControlledInputProps } from './useSheetAwareInput';
 
 interface InputBoxProps extends ControlledInputProps {
@@ -16,6 +17,7 @@ interface InputBoxProps extends ControlledInputProps {
 
 /** The bordered text input shared by `TextField` and `SearchField`. */
 export function InputBox({ textVariant, invalid, leading, trailing, ...props }: InputBoxProps) {
+  const { TextInput } = use(TextComponentsContext);
   const styles = useStyles();
   const { colors, colorScheme, typography } = useTheme();
   const { onFocus, onBlur, ...inputProps } = useSheetAwareInput(props);
