@@ -18,8 +18,8 @@ type PlayerOptions = Parameters<typeof renderApp>[0] & {
   windowSize?: keyof typeof WINDOW_SIZES;
 };
 
-export function setWindowSize(windowSize: keyof typeof WINDOW_SIZES) {
-  Dimensions.set({ window: { ...WINDOW_SIZES[windowSize], scale: 2, fontScale: 1 } });
+export function setWindowSize(windowSize: keyof typeof WINDOW_SIZES, { fontScale = 1 } = {}) {
+  Dimensions.set({ window: { ...WINDOW_SIZES[windowSize], scale: 2, fontScale } });
 }
 
 /** Renders the app while it plays `trackIds`, by default "Song 1" to "Song 3" of the device. */

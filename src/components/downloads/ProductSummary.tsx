@@ -53,6 +53,7 @@ function StatusLine({ download: { format, status }, texts }: ProductSummaryProps
 
 /** A product's cover, title, artist and download status. It fills a row and handles no presses. */
 export function ProductSummary({ download, texts }: ProductSummaryProps) {
+  const { hasLargeText } = useWindowLayout();
   const { product, thumbnailUri, status } = download;
   const isIneligible = status.kind === 'ineligible';
 
@@ -67,7 +68,7 @@ export function ProductSummary({ download, texts }: ProductSummaryProps) {
         >
           {product.title}
         </AppText>
-        <AppText variant="bodySmall" color="contentSecondary" numberOfLines={1}>
+        <AppText variant="bodySmall" color="contentSecondary" numberOfLines={hasLargeText ? 2 : 1}>
           {`${product.artistName} · ${texts.caption}`}
         </AppText>
         <View style={styles.statusLine}>

@@ -14,7 +14,7 @@ interface ArtistButtonsProps extends ListPlaybackProps {
 
 export function ArtistButtons({ artistId, canPlay, onPlay }: ArtistButtonsProps) {
   return (
-    <PlayAllRow canPlay={canPlay} onPlay={onPlay} style={styles.row}>
+    <PlayAllRow canPlay={canPlay} onPlay={onPlay} singleRow={!artistId} style={styles.row}>
       {artistId ? <FollowButton artistId={artistId} size="medium" style={styles.button} /> : null}
       <IconButton
         label="Shuffle"

@@ -8,6 +8,7 @@ import {
 } from '@test/downloads';
 import { buildCarryOverProduct, buildCatalogTracks, buildProduct } from '@test/factories';
 import { actAndFlush, pressButton, pressElement, renderApp } from '@test/renderApp';
+import { setWindowSize } from '@test/renderPlayer';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 const SINGLE = buildProduct();
@@ -28,6 +29,8 @@ async function chooseMenuItem(title, label) {
   await pressButton(label);
 }
 
+beforeEach(() => setWindowSize('phone'));
+
 describe('the list', () => {
   test('asks a guest to sign in', async () => {
     await renderPurchases({ isSignedIn: false });
@@ -41,6 +44,14 @@ describe('the list', () => {
     await pressButton('Open store website');
 
     expect(platform.openExternalUrl).toHaveBeenCalledWith('https://store.test/');
+  });
+
+  test('wraps the artist and the type with large text', async () => {
+    setWindowSize('phone', { fontScale: 2 });
+
+    await renderPurchases();
+
+    expect(screen.getByText('Nagi Shirosawa · Single')).toHaveProp('numberOfLines', 2);
   });
 
   test('gains a purchase on returning from the store website', async () => {
