@@ -7,7 +7,13 @@ const LONG_NAME = 'Symphony for a Harbour Town 「港町のための交響曲」
   2,
 );
 
-test('a library with both sources', async ({ app, page, createMember, captureScreen }) => {
+test('a library with both sources', async ({
+  app,
+  page,
+  createMember,
+  captureScreen,
+  viewport,
+}) => {
   test.slow();
   await app.open({ musicPermission: 'granted' });
   await app.signIn(await createMember());
@@ -17,6 +23,9 @@ test('a library with both sources', async ({ app, page, createMember, captureScr
   await tapButton(page, /^Breakwater/);
   await page.evaluate(() => preview.services.playbackController.pause());
   await captureScreen('library-songs');
+  await page.setViewportSize({ width: viewport.height, height: viewport.width });
+  await captureScreen('library-rotated');
+  await page.setViewportSize(viewport);
   await tapButton(page, 'Sort');
   await captureScreen('library-sort');
   await page.getByRole('radio', { name: 'Title' }).tap();
@@ -138,4 +147,7 @@ test('a library of 20,000 songs', async ({ app, page, touch, captureScreen }) =>
 
   await touch.press(page.getByRole('slider', { name: 'Letter index' }));
   await captureScreen('library-letter-index');
+  await touch.release();
+  await tapTab(page, 'Albums');
+  await captureScreen('library-albums-letter-index');
 });

@@ -47,6 +47,16 @@ test('hides the bottom bars while the keyboard is open', async () => {
   expect(listShellParts()).toEqual(['navigationBar', 'miniPlayer']);
 });
 
+test('keeps the navigation rail while the keyboard is open', async () => {
+  await renderShell({ route: 'Search', windowSize: 'phoneLandscape' });
+
+  await emitKeyboardEvent('keyboardDidShow');
+  const shellParts = listShellParts();
+  await emitKeyboardEvent('keyboardDidHide');
+
+  expect(shellParts).toEqual(['navigationBar']);
+});
+
 test('hides the screens from screen readers while the player is open', async () => {
   await renderShell({ playerView: 'cover' });
 

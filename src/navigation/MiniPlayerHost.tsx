@@ -16,14 +16,15 @@ const FADE_HEIGHT = spacing[24];
 export function MiniPlayerHost({ stackRouteName }: { stackRouteName: string }) {
   const { Gradient } = usePlatform().components;
   const { screenBackground } = useTheme().colors;
-  const { left, right } = useSafeAreaInsets();
-  const { hasMiniPlayer, navigationBarHeight, miniPlayerMargin } =
+  const insets = useSafeAreaInsets();
+  const { hasMiniPlayer, navigationBarHeight, navigationRailWidth, miniPlayerMargin } =
     useBottomBarsLayout(stackRouteName);
   if (!hasMiniPlayer) return null;
 
   const height = FADE_HEIGHT + sizes.miniPlayer + miniPlayerMargin;
+  const left = insets.left + navigationRailWidth;
   return (
-    <View style={[styles.host, { left, right, height, bottom: navigationBarHeight }]}>
+    <View style={[styles.host, { left, right: insets.right, height, bottom: navigationBarHeight }]}>
       <View style={styles.fade}>
         <Gradient
           colors={[applyOpacity(screenBackground, 0), screenBackground]}

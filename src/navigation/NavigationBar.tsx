@@ -12,11 +12,12 @@ import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { TABS } from './tabs';
 
+/** The tabs of a phone: a bar at the bottom, or in landscape a rail at the left edge. */
 export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isShortAndWide: isRail } = useWindowLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  if (isTablet || isKeyboardVisible) return null;
+  if (isTablet || (isKeyboardVisible && !isRail)) return null;
 
   function selectTab(name: string) {
     // `useScrollToTop` listens for this event.
@@ -25,9 +26,10 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
     navigation.navigate(name);
   }
 
-  const { bottom: paddingBottom, left: paddingLeft, right: paddingRight } = insets;
+  const { top: paddingTop, bottom: paddingBottom, left: paddingLeft, right: paddingRight } = insets;
+  const edgeStyle = isRail ? [styles.rail, { paddingTop }] : [styles.bar, { paddingRight }];
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom, paddingLeft, paddingRight }]}>
+    <View role="tablist" style={[styles.container, edgeStyle, { paddingBottom, paddingLeft }]}>
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'accentContent' : 'contentSecondary';
@@ -36,7 +38,7 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
             key={name}
             role="tab"
             aria-selected={isSelected}
-            style={styles.tab}
+            style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
             onPress={() => selectTab(name)}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
@@ -53,22 +55,18 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
-  bar: {
+  container: {
     position: 'absolute',
-    right: 0,
     bottom: 0,
     left: 0,
-    flexDirection: 'row',
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.outlineVariant,
+    borderColor: colors.outlineVariant,
     backgroundColor: colors.containerDefault,
   },
-  tab: {
-    ...layoutStyles.centerChildren,
-    flex: 1,
-    height: sizes.navigationBar - sizes.border,
-    gap: 1,
-  },
+  bar: { right: 0, flexDirection: 'row', borderTopWidth: sizes.border },
+  rail: { top: 0, borderRightWidth: sizes.border },
+  tab: { ...layoutStyles.centerChildren, flex: 1, gap: 1 },
+  barTab: { height: sizes.navigationBar - sizes.border },
+  railTab: { width: sizes.navigationRail - sizes.border },
   indicator: {
     ...layoutStyles.centerChildren,
     width: 44,

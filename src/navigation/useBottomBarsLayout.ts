@@ -16,11 +16,12 @@ const ROUTES_WITHOUT_MINI_PLAYER = new Set<string>([
 /** Positions the bars that float above a stack route, measured from the window's bottom edge. */
 export function useBottomBarsLayout(stackRouteName: string) {
   const insets = useSafeAreaInsets();
-  const { isTablet, hasPlayerPane } = useWindowLayout();
+  const { isTablet, isShortAndWide, hasPlayerPane } = useWindowLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasQueue = useHasQueue();
 
-  const hasNavigationBar = stackRouteName === 'Tabs' && !isTablet && !isKeyboardVisible;
+  const hasTabs = stackRouteName === 'Tabs' && !isTablet;
+  const hasNavigationBar = hasTabs && !isShortAndWide && !isKeyboardVisible;
   const hasMiniPlayer =
     hasQueue &&
     !hasPlayerPane &&
@@ -28,8 +29,15 @@ export function useBottomBarsLayout(stackRouteName: string) {
     !ROUTES_WITHOUT_MINI_PLAYER.has(stackRouteName);
 
   const navigationBarHeight = hasNavigationBar ? sizes.navigationBar + insets.bottom : 0;
+  const navigationRailWidth = hasTabs && isShortAndWide ? sizes.navigationRail : 0;
   const miniPlayerMargin = hasNavigationBar ? spacing[6] : Math.max(insets.bottom, spacing[12]);
   const miniPlayerHeight = hasMiniPlayer ? sizes.miniPlayer + miniPlayerMargin : 0;
   const coveredHeight = Math.max(navigationBarHeight + miniPlayerHeight, insets.bottom);
-  return { hasMiniPlayer, navigationBarHeight, miniPlayerMargin, coveredHeight };
+  return {
+    hasMiniPlayer,
+    navigationBarHeight,
+    navigationRailWidth,
+    miniPlayerMargin,
+    coveredHeight,
+  };
 }

@@ -42,6 +42,7 @@ export const sizes = {
   iconInline: 13,
   appBar: 56,
   navigationBar: 56,
+  navigationRail: 72,
   miniPlayer: 64,
   textField: 48,
   menuRow: 50,

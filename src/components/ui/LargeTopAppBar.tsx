@@ -17,33 +17,40 @@ interface LargeTopAppBarProps {
   /** A line above the title. */
   caption?: string;
   actions?: ReactNode;
+  /** A row of controls below the title, or beside it on a phone in landscape. */
+  children?: ReactNode;
 }
 
-export function LargeTopAppBar({ title, caption, actions }: LargeTopAppBarProps) {
+export function LargeTopAppBar({ title, caption, actions, children }: LargeTopAppBarProps) {
   const insets = useSafeAreaInsets();
-  const { isNarrow, width } = useWindowLayout();
+  const { isNarrow, isShortAndWide, width } = useWindowLayout();
   const titleVariant = isNarrow ? 'headlineSmall' : 'headlineLarge';
   const titleMaxFontScale = Math.min(Math.max(1, width / TITLE_FIT_WIDTH), BAR_MAX_FONT_SCALE);
   const minHeight = caption ? sizes.appBar + spacing[16] : sizes.appBar;
+  const hasInlineControls = isShortAndWide && children !== undefined;
 
   return (
-    <View style={[layoutStyles.contentColumn, styles.bar, { minHeight, marginTop: insets.top }]}>
-      <View style={styles.titles}>
-        {caption ? (
-          <AppText
-            variant="labelMedium"
-            color="contentSecondary"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          >
-            {caption}
+    <>
+      <View style={[layoutStyles.contentColumn, styles.bar, { minHeight, marginTop: insets.top }]}>
+        <View style={[styles.titles, !hasInlineControls && layoutStyles.fill]}>
+          {caption ? (
+            <AppText
+              variant="labelMedium"
+              color="contentSecondary"
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
+              {caption}
+            </AppText>
+          ) : null}
+          <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={titleMaxFontScale}>
+            {title}
           </AppText>
-        ) : null}
-        <AppText role="heading" variant={titleVariant} maxFontSizeMultiplier={titleMaxFontScale}>
-          {title}
-        </AppText>
+        </View>
+        {hasInlineControls && <View style={layoutStyles.fill}>{children}</View>}
+        {actions}
       </View>
-      {actions}
-    </View>
+      {!hasInlineControls && children}
+    </>
   );
 }
 
@@ -54,5 +61,5 @@ const styles = StyleSheet.create({
     gap: spacing[8],
     paddingHorizontal: spacing.screenMargin,
   },
-  titles: { flex: 1, gap: spacing[2] },
+  titles: { gap: spacing[2] },
 });

@@ -60,15 +60,15 @@ export function LibraryScreen() {
 
   return (
     <Screen>
-      <LargeTopAppBar title="Library" actions={actions} />
+      <LargeTopAppBar title="Library" actions={actions}>
+        <FilterChipRow options={TAB_OPTIONS} selectedValue={tab} onSelect={setTab} />
+      </LargeTopAppBar>
       <TabView
         lazy
         animationEnabled={!isMotionReduced}
         navigationState={{ index: ROUTES.findIndex(({ key }) => key === tab), routes: ROUTES }}
         onIndexChange={(index) => setTab(ROUTES[index]?.key ?? tab)}
-        renderTabBar={() => (
-          <FilterChipRow options={TAB_OPTIONS} selectedValue={tab} onSelect={setTab} />
-        )}
+        renderTabBar={() => null}
         renderScene={renderScene}
       />
       <SortSheet

@@ -4,6 +4,7 @@ import { selectCurrentTrackId } from '@/stores/queueStore';
 import { lightColors } from '@/theme/colors';
 import { buildAudioItem, buildProduct } from '@test/factories';
 import { actAndFlush, pressButton, pressElement, renderApp } from '@test/renderApp';
+import { setWindowSize } from '@test/renderPlayer';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 function typeQuery(query) {
@@ -15,6 +16,8 @@ async function renderSearch(query, options = {}) {
   await typeQuery(query);
   return app;
 }
+
+beforeEach(() => setWindowSize('phone'));
 
 test('plays a song that was found offline', async () => {
   const { queueStore } = await renderSearch('sky mile', { connectionType: 'offline' });
@@ -45,6 +48,22 @@ test('opens the album of a purchase that is not downloaded', async () => {
   await pressButton(/^Room 504.*Not downloaded/);
 
   expect(screen.getByRole('heading', { name: 'Room 504' })).toBeOnTheScreen();
+});
+
+test('keeps the query when the phone rotates', async () => {
+  await renderSearch('detour');
+
+  await actAndFlush(() => setWindowSize('phoneLandscape'));
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('detour');
+});
+
+test('shortens the placeholder with large text', async () => {
+  setWindowSize('phone', { fontScale: 2 });
+
+  await renderSearch('');
+
+  expect(screen.getByPlaceholderText('Songs, artists')).toBeOnTheScreen();
 });
 
 test('finds a playlist', async () => {

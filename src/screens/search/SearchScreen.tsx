@@ -10,6 +10,7 @@ import { buildSearchIndexes } from '@/core/search/searchLibrary';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
+import { useWindowLayout } from '@/theme/useWindowLayout';
 
 import { RecentSearches } from './RecentSearches';
 import { SearchResultList } from './SearchResultList';
@@ -20,6 +21,7 @@ const FILTER_OPTIONS = [{ value: 'all', label: 'All' }, ...SEARCH_CATEGORIES] as
 
 export function SearchScreen() {
   const { libraryStore, searchStore } = useServices();
+  const { hasLargeText, isShortAndWide } = useWindowLayout();
   const [text, setText] = useState('');
   const [filter, setFilter] = useState<SearchFilter>('all');
   // The field shows each keystroke before the results for it are computed.
@@ -34,17 +36,22 @@ export function SearchScreen() {
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        <LargeTopAppBar title="Search" />
-        <SearchField
-          label="Search your music"
-          placeholder="Songs, albums, artists, shows"
-          maxLength={MAX_QUERY_LENGTH}
-          value={text}
-          onFocus={() => buildSearchIndexes(libraryStore.getState().sources)}
-          onChangeText={changeText}
-          onSubmitEditing={() => searchStore.getState().addRecentQuery(text)}
-          style={[layoutStyles.contentColumn, styles.field]}
-        />
+        <LargeTopAppBar title="Search">
+          <SearchField
+            label="Search your music"
+            placeholder={hasLargeText ? 'Songs, artists' : 'Songs, albums, artists, shows'}
+            maxLength={MAX_QUERY_LENGTH}
+            value={text}
+            onFocus={() => buildSearchIndexes(libraryStore.getState().sources)}
+            onChangeText={changeText}
+            onSubmitEditing={() => searchStore.getState().addRecentQuery(text)}
+            style={[
+              layoutStyles.contentColumn,
+              styles.field,
+              isShortAndWide && styles.fieldBesideTitle,
+            ]}
+          />
+        </LargeTopAppBar>
         {parseQuery(query).length === 0 ? (
           <RecentSearches onSelect={changeText} />
         ) : (
@@ -60,4 +67,5 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing[6] },
+  fieldBesideTitle: { paddingTop: spacing[6], paddingRight: 0 },
 });
