@@ -74,6 +74,44 @@ test('tells a compilation from an album of the same title by its directory', () 
   expect(summarizeAlbums({ device })).toEqual(['Various artists: 12', 'Ann: 2']);
 });
 
+describe('with a directory per artist', () => {
+  function moveToArtistDirectory(track) {
+    return { ...track, filePath: `/Music/${track.artistName}/${track.albumTitle}/song.mp3` };
+  }
+
+  test('keeps single tracks of four albums called "Best" apart', () => {
+    const device = [
+      ...buildBestAlbum('Ann', [2]),
+      ...buildBestAlbum('Bo', [5]),
+      ...buildBestAlbum('Cy', [9]),
+      ...buildBestAlbum('Di', [11]),
+    ].map(moveToArtistDirectory);
+
+    expect(summarizeAlbums({ device })).toEqual(['Ann: 1', 'Bo: 1', 'Cy: 1', 'Di: 1']);
+  });
+
+  test('keeps two albums called "Best" apart, although their numbers have no gap', () => {
+    const tracks = [...buildBestAlbum('Ann', [1, 2, 3]), ...buildBestAlbum('Bo', [4])];
+    const device = tracks.map(moveToArtistDirectory);
+
+    expect(summarizeAlbums({ device })).toEqual(['Ann: 3', 'Bo: 1']);
+  });
+
+  test('a complete 12-artist soundtrack is one album', () => {
+    const device = buildSoundtrack().map(moveToArtistDirectory);
+
+    expect(summarizeAlbums({ device })).toEqual(['Various artists: 12']);
+  });
+});
+
+test('a partial soundtrack with a directory per disc is one album', () => {
+  const device = [1, 2].flatMap((discNumber) =>
+    buildSoundtrack({ discNumber, filePath: `/Music/Signal ${discNumber}/song.mp3` }).slice(6),
+  );
+
+  expect(summarizeAlbums({ device })).toEqual(['Various artists: 12']);
+});
+
 test('a guest credit does not split an album', () => {
   const device = [...buildBestAlbum('Ann', [1, 2, 4]), ...buildBestAlbum('Ann feat. Bo', [3])];
 

@@ -15,9 +15,13 @@ function getAlbumArtistKey(track: DeviceTrack): string {
   return getNameKey(track.albumArtistName ?? track.artistName);
 }
 
-function getAlbumArtistTagOrDirectory({ albumArtistName, filePath }: DeviceTrack) {
-  if (albumArtistName !== undefined) return getNameKey(albumArtistName);
+function getAlbumDirectory({ filePath }: DeviceTrack) {
   return filePath?.replace(DISC_DIRECTORY_AND_FILE_NAME_PATTERN, '');
+}
+
+function getAlbumArtistTagOrDirectory(track: DeviceTrack) {
+  if (track.albumArtistName !== undefined) return getNameKey(track.albumArtistName);
+  return getAlbumDirectory(track);
 }
 
 function splitTracks(tracks: readonly DeviceTrack[], getKey: (track: DeviceTrack) => unknown) {
@@ -40,10 +44,12 @@ function hasConflictingTags(tracks: DeviceTrack[]): boolean {
   );
 }
 
-function isNumberedWithoutGaps(tracks: DeviceTrack[]): boolean {
-  return splitTracks(tracks, (track) => track.discNumber).every((discTracks) =>
-    discTracks.every(({ trackNumber }) => trackNumber > 0 && trackNumber <= discTracks.length),
-  );
+function isNumberedWithoutGaps(discTracks: DeviceTrack[]): boolean {
+  return discTracks.every(({ trackNumber }) => trackNumber > 0 && trackNumber <= discTracks.length);
+}
+
+function spansDirectories(discTracks: DeviceTrack[]): boolean {
+  return splitTracks(discTracks, getAlbumDirectory).length > 1;
 }
 
 /** Decides whether tracks with the same album title belong together. */
@@ -52,10 +58,14 @@ function isOneAlbum(tracks: TrackGroup): boolean {
   if (artistCount === 1) return true;
   if (tracks.length < MIN_COMPILATION_TRACK_COUNT) return false;
   if (tracks[0].albumTitle === UNKNOWN_ALBUM_TITLE || hasConflictingTags(tracks)) return false;
-  const hasManyArtists =
-    artistCount >= MIN_COMPILATION_ARTIST_COUNT &&
-    tracks.length <= artistCount * MAX_COMPILATION_TRACKS_PER_ARTIST;
-  return hasManyArtists || isNumberedWithoutGaps(tracks);
+
+  const discs = splitTracks(tracks, (track) => track.discNumber);
+  const hasNoGaps = discs.every(isNumberedWithoutGaps);
+  const hasManyArtists = artistCount >= MIN_COMPILATION_ARTIST_COUNT;
+  // Separate directories suggest separate albums, but some tools file a compilation by artist.
+  if (discs.some(spansDirectories)) return hasNoGaps && hasManyArtists;
+  const hasFewTracksPerArtist = tracks.length <= artistCount * MAX_COMPILATION_TRACKS_PER_ARTIST;
+  return hasNoGaps || (hasManyArtists && hasFewTracksPerArtist);
 }
 
 function splitUnlessOneAlbum(tracks: TrackGroup, getKey: (track: DeviceTrack) => unknown) {
