@@ -29,6 +29,8 @@ describe('offset tag', () => {
     ['[offset: 500 ]\n[00:02.00]a', 1_500],
     ['[offset:abc]\n[00:02.00]a', 2_000],
     ['[00:02.00]a\n[offset:500]', 1_500],
+    ['[00:02.00]a\n[Offset:500]', 1_500],
+    ['[00:02.00]a\n[OFFSET:500]', 1_500],
   ])('starts the line of %j at %i ms', (text, startMs) => {
     expect(parseLrcDocument(text).lines).toEqual([{ startMs, text: 'a' }]);
   });
@@ -51,6 +53,8 @@ describe('lines', () => {
     ['repeated tags', '[00:05.00] [00:25.00]a', ['5000 a', '25000 a']],
     ['lines out of order', '[00:09.00]a\n[00:02.00]b', ['2000 b', '9000 a']],
     ['metadata on any line', '[ti:x]\n[00:01.00]a\n[by:y]\n[00:02.00]b', ['1000 a', '2000 b']],
+    ['capitalized metadata keys', '[00:01.00]a\n[Ti:x][Length: 03:20]\n[Artist:y]', ['1000 a']],
+    ['a section label after metadata', '[00:01.00]a\n[Tool:x][Verse: Bo]', ['1000 a\n[Verse: Bo]']],
     ['metadata that holds brackets', '[00:01.00]a\n[al:x [Live]]', ['1000 a']],
     ['metadata before a time tag', '[ti:x][00:01.00]a', ['1000 a']],
     ['other brackets', '[00:01.00][Chorus] a', ['1000 [Chorus] a']],

@@ -6,15 +6,32 @@ const LINE_BREAK_PATTERN = /\r\n|\r|\n/;
 /** Common in text copied from a web page, where it would keep a line from wrapping at words. */
 const NO_BREAK_SPACE_PATTERN = /\u00a0/g;
 const OFFSET_TAG_PATTERN = /\[offset: *([+-]?\d{1,9}) *\]/i;
-/** A capitalized key, as in `[Chorus: Mika]`, is a section label. A value may hold brackets. */
-const METADATA_TAGS_PATTERN =
-  /^(?:\[(?![A-Z][a-z]{2})[A-Za-z#]+:[^[\]]*(?:\[[^[\]]*\][^[\]]*)*\]\s*)+/;
+/** Sticky, so it matches only the `[key:value]` tags that start a line. A value may hold brackets. */
+const LEADING_TAG_PATTERN = /\[([A-Za-z#]+):[^[\]]*(?:\[[^[\]]*\][^[\]]*)*\]\s*/gy;
+const CAPITALIZED_WORD_PATTERN = /^[A-Z][a-z]{2}/;
+/** The two-letter keys, such as `ti` and `ar`, are too short to be taken for a section label. */
+const LONG_METADATA_KEY_PATTERN =
+  /^(?:album|artist|author|encoding|language|length|offset|title|tool|version)$/i;
+
+/** True for the key of a tag such as `[Chorus: Mika]`. */
+function isSectionLabel(key: string): boolean {
+  return CAPITALIZED_WORD_PATTERN.test(key) && !LONG_METADATA_KEY_PATTERN.test(key);
+}
+
+function removeMetadataTags(line: string): string {
+  let metadataLength = 0;
+  for (const [tag, key = ''] of line.matchAll(LEADING_TAG_PATTERN)) {
+    if (isSectionLabel(key)) break;
+    metadataLength += tag.length;
+  }
+  return line.slice(metadataLength);
+}
 
 function splitIntoLyricLines(text: string): string[] {
   return text.split(LINE_BREAK_PATTERN).flatMap((sourceLine) => {
     // Trimming also removes a byte order mark.
     const trimmedLine = sourceLine.trim().replace(NO_BREAK_SPACE_PATTERN, ' ');
-    const lyricLine = trimmedLine.replace(METADATA_TAGS_PATTERN, '');
+    const lyricLine = removeMetadataTags(trimmedLine);
     const isOnlyMetadata = lyricLine === '' && trimmedLine !== '';
     return isOnlyMetadata ? [] : lyricLine;
   });
