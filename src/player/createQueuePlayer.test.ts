@@ -1,7 +1,15 @@
-import { relaunchWithPendingScan } from '@test/downloads';
 import {
+  buildAlbum,
+  downloadProduct,
+  launchMemberApp,
+  relaunchWithPendingScan,
+} from '@test/downloads';
+import { flushPromises } from '@test/flushPromises';
+import {
+  corruptContainer,
   DEVICE_SONGS,
   getAudibleMedia,
+  getCurrentTrackId,
   launchPlayingApp,
   launchWithDownloadedAlbum,
   playTracks,
@@ -15,6 +23,11 @@ async function restoreQueueDuringScan(trackIds = ['album-1', 'device:1']) {
   await playTracks(firstLaunch, trackIds);
   await firstLaunch.platform.audioPlayer.advancePlayback(SAVED_POSITION_MS);
   return relaunchWithPendingScan(firstLaunch);
+}
+
+async function pressPrevious({ playbackController }) {
+  playbackController.skipToPrevious();
+  await flushPromises();
 }
 
 describe('before the library has loaded', () => {
@@ -76,5 +89,67 @@ describe('before the library has loaded', () => {
     await app.finishScan();
 
     expect(getAudibleMedia(app)).toBe('album-1.hiRes');
+  });
+});
+
+describe('a damaged track', () => {
+  /** Leaves `album-2` playing, early enough for Previous to leave it. */
+  async function skipDamagedTrack() {
+    const app = await launchWithDownloadedAlbum();
+    corruptContainer(app, 'album-1');
+    await playTracks(app, ['album-1', 'album-2']);
+    await app.platform.audioPlayer.advancePlayback(1_000);
+    return app;
+  }
+
+  test('plays with Previous once it was downloaded again', async () => {
+    const app = await skipDamagedTrack();
+    await downloadProduct(app, 'album');
+
+    await pressPrevious(app);
+
+    expect(getAudibleMedia(app)).toBe('album-1.hiRes');
+  });
+
+  test('plays with repeat-all once it was downloaded again', async () => {
+    const app = await skipDamagedTrack();
+    app.queueStore.setState({ repeatMode: 'all' });
+    await downloadProduct(app, 'album');
+
+    await app.platform.audioPlayer.playToEnd();
+
+    expect(getAudibleMedia(app)).toBe('album-1.hiRes');
+  });
+});
+
+describe('a download that the player could not decode', () => {
+  async function skipUndecodableTrack() {
+    const app = await launchMemberApp({ products: [buildAlbum('album', 3)] });
+    app.settingsStore.setState({ preferHiRes: false });
+    await app.downloadService.downloadTracks(['album-1', 'album-2']);
+    await flushPromises();
+    await playTracks(app, ['album-1', 'album-2']);
+    app.platform.audioPlayer.emit({ type: 'error', cause: 'Cannot decode' });
+    await app.platform.audioPlayer.advancePlayback(1_000);
+    return app;
+  }
+
+  test('plays once its file is replaced without a deletion', async () => {
+    const app = await skipUndecodableTrack();
+    await app.downloadService.upgradeProduct('album');
+    await flushPromises();
+
+    await pressPrevious(app);
+
+    expect(getAudibleMedia(app)).toBe('album-1.hiRes');
+  });
+
+  test('stays skipped when another track of its album is downloaded', async () => {
+    const app = await skipUndecodableTrack();
+    await downloadProduct(app, 'album');
+
+    app.playbackController.skipToPrevious();
+
+    expect(getCurrentTrackId(app)).toBe('album-2');
   });
 });

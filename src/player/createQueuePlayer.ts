@@ -1,4 +1,5 @@
 import { formatCount } from '@/core/format/formatCount';
+import type { Track } from '@/core/library/track';
 import { clampPosition } from '@/core/playback/clampPosition';
 import { findPlayableEntry, type SearchStart } from '@/core/queue/findPlayableEntry';
 import { getCurrentEntry, type Queue } from '@/core/queue/queue';
@@ -13,15 +14,18 @@ export type QueuePlayer = ReturnType<typeof createQueuePlayer>;
 /** Keeps the track player and the playback state in step with the queue's current entry. */
 export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPlayer) {
   const { queueStore, playbackStore, progressStore, libraryStore, snackbarStore } = context;
-  /** Skipped until the user asks for them again, so that a queue of only such tracks stops. */
-  const failedTrackIds = new Set<string>();
+  /**
+   * Skipped until the user asks for them again or their file changes, so that a queue of only such
+   * tracks stops.
+   */
+  const failedTracksById = new Map<string, Track>();
   /** The current entry was started, but the library is loading and has not found its track yet. */
   let isAwaitingLibrary = false;
   const getCurrentTrackId = () => selectCurrentTrackId(queueStore.getState());
 
   /** No track counts as missing until the library has loaded. */
   function mayBePlayable(trackId: string | undefined): boolean {
-    if (trackId === undefined || failedTrackIds.has(trackId)) return false;
+    if (trackId === undefined || failedTracksById.has(trackId)) return false;
     return !libraryStore.getState().isLoaded || getPlayableTrack(context, trackId) !== undefined;
   }
 
@@ -86,7 +90,7 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
 
   /** Adopts a queue whose current entry the user chose, playable or not. */
   function startQueue(queue: Queue, isPlaying: boolean): void {
-    failedTrackIds.clear();
+    failedTracksById.clear();
     if (startEntry('current', { queue, isPlaying })) return;
     beginPass(queue);
     if (isPlaying && getCurrentEntry(queue)) refusePlayback();
@@ -95,7 +99,7 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
 
   /** Loads the current entry at the position at which it was stopped or restored. */
   function resumeQueue(isPlaying: boolean): void {
-    failedTrackIds.clear();
+    failedTracksById.clear();
     if (mayBePlayable(getCurrentTrackId())) loadCurrentTrack(isPlaying);
     else startQueue(queueStore.getState().queue, isPlaying);
   }
@@ -119,8 +123,16 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
     trackPlayer.seekTo(positionMs);
   }
 
+  /** A new download can have the path and size of the file that failed, but not its `addedAt`. */
+  function clearOutdatedFailures(): void {
+    for (const { id, addedAt } of failedTracksById.values()) {
+      if (getPlayableTrack(context, id)?.addedAt !== addedAt) failedTracksById.delete(id);
+    }
+  }
+
   /** Stops a track that was deleted or locked, and keeps the entry that plays next decrypted. */
   function reconcileTracks(): void {
+    clearOutdatedFailures();
     if (!isActive()) return;
     if (isAwaitingLibrary) return resumeQueue(playbackStore.getState().isPlaying);
     if (!getPlayableTrack(context, getCurrentTrackId())) return stopPlayback('idle');
@@ -137,6 +149,6 @@ export function createQueuePlayer(context: ServiceContext, trackPlayer: TrackPla
     setPlaying,
     seekTo,
     reconcileTracks,
-    markTrackFailed: (trackId: string) => void failedTrackIds.add(trackId),
+    markTrackFailed: (track: Track) => void failedTracksById.set(track.id, track),
   };
 }

@@ -55,7 +55,7 @@ export function handleTrackEvents(
     const track = getCurrentTrack(context);
     if (!track) return queuePlayer.stopPlayback('failed');
 
-    queuePlayer.markTrackFailed(track.id);
+    queuePlayer.markTrackFailed(track);
     // On a full disk the following downloads would fail too, so the queue stays at this entry.
     const isDiskFull = cause instanceof InsufficientStorageError;
     const { isPlaying } = playbackStore.getState();
