@@ -28,9 +28,20 @@ export function createPlaybackController(
   const { platform, queueStore, playbackStore, progressStore, libraryStore, videoStore } = context;
   const trackPlayer = createTrackPlayer(context, platform.audioPlayer, CACHE_DIRECTORY_PATH);
   const queuePlayer = createQueuePlayer(context, trackPlayer);
+  const sleepTimer = createSleepTimer(context, trackPlayer, { play, pause });
+  const { cancelResume } = handleInterruptions(trackPlayer, playbackStore, {
+    play: sleepTimer.playUnlessExpired,
+    pause,
+  });
 
-  const play = () => queuePlayer.setPlaying(true);
-  const pause = () => queuePlayer.setPlaying(false);
+  function play(): void {
+    queuePlayer.setPlaying(true);
+  }
+
+  function pause(): void {
+    cancelResume();
+    queuePlayer.setPlaying(false);
+  }
 
   function skipToNext(): void {
     queuePlayer.startEntry('next');
@@ -51,7 +62,7 @@ export function createPlaybackController(
 
   return {
     ...createQueueCommands(context, queuePlayer),
-    ...createSleepTimer(context, trackPlayer, queuePlayer),
+    setSleepTimer: sleepTimer.setSleepTimer,
     play,
     pause,
     /** Loads a failed track again, at the position at which it failed. */
@@ -74,7 +85,6 @@ export function createPlaybackController(
     start(): void {
       trackPlayer.deleteStaleFiles();
       handleTrackEvents(context, trackPlayer, queuePlayer, downloadService);
-      handleInterruptions(trackPlayer, playbackStore, queuePlayer.setPlaying);
       enforceLoopRange(context, trackPlayer, queuePlayer);
       queueStore.subscribe(queuePlayer.reconcileTracks);
       libraryStore.subscribe(queuePlayer.reconcileTracks);

@@ -34,6 +34,50 @@ test('does not stop playback that resumes after its minutes', async () => {
   expect(platform.audioPlayer.isAudible()).toBe(true);
 });
 
+describe('after a call on Android', () => {
+  async function startCallWithTimer() {
+    const app = await launchPlayingApp();
+    app.playbackController.setSleepTimer(1);
+    app.platform.audioPlayer.emit({ type: 'audioFocus', hasAudioFocus: false });
+    return app;
+  }
+
+  function endCall({ platform }) {
+    platform.audioPlayer.emit({ type: 'audioFocus', hasAudioFocus: true });
+  }
+
+  test.each([
+    ['running', () => jest.advanceTimersByTime(ONE_MINUTE_MS)],
+    ['frozen', () => jest.setSystemTime(Date.now() + ONE_MINUTE_MS)],
+  ])('keeps the music paused if it expired with timers %s', async (_state, advanceClock) => {
+    const app = await startCallWithTimer();
+    advanceClock();
+
+    endCall(app);
+
+    expect(app.platform.audioPlayer.isAudible()).toBe(false);
+    expect(app.playbackStore.getState().sleepTimer).toBeUndefined();
+  });
+
+  test('keeps the music paused if a player event followed its expiry', async () => {
+    const app = await startCallWithTimer();
+    await app.platform.audioPlayer.advancePlayback(ONE_MINUTE_MS);
+    app.platform.audioPlayer.emit({ type: 'buffer', isBuffering: false });
+
+    endCall(app);
+
+    expect(app.platform.audioPlayer.isAudible()).toBe(false);
+  });
+
+  test('lets the music resume if it has time left', async () => {
+    const app = await startCallWithTimer();
+
+    endCall(app);
+
+    expect(app.platform.audioPlayer.isAudible()).toBe(true);
+  });
+});
+
 test('does not pause after it was turned off', async () => {
   const { playbackController, platform } = await launchPlayingApp();
   playbackController.setSleepTimer(1);

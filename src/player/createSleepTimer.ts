@@ -3,8 +3,8 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { SleepTimer } from '@/stores/playbackStore';
 
-import type { QueuePlayer } from './createQueuePlayer';
 import type { TrackPlayer } from './createTrackPlayer';
+import type { TransportCommands } from './handleInterruptions';
 
 /** A number of minutes, the end of the current track, or no timer. */
 type SleepTimerSetting = number | 'endOfTrack' | undefined;
@@ -23,7 +23,7 @@ function hasExpired(sleepTimer: SleepTimer | undefined): boolean {
 export function createSleepTimer(
   { playbackStore }: ServiceContext,
   trackPlayer: TrackPlayer,
-  queuePlayer: QueuePlayer,
+  commands: TransportCommands,
 ) {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -39,17 +39,23 @@ export function createSleepTimer(
   function pauseIfExpired(): void {
     if (!hasExpired(playbackStore.getState().sleepTimer)) return;
     setSleepTimer(undefined);
-    queuePlayer.setPlaying(false);
+    commands.pause();
+  }
+
+  /** For a resume that the user did not request. During a call, no timeout or progress event runs. */
+  function playUnlessExpired(): void {
+    if (hasExpired(playbackStore.getState().sleepTimer)) pauseIfExpired();
+    else commands.play();
   }
 
   // With the screen off, the timeout does not run.
   trackPlayer.subscribe((event) => {
     if (event.type === 'progress') pauseIfExpired();
   });
-  // A timer that expired during a pause must not stop the playback that follows.
-  playbackStore.subscribe(({ sleepTimer }, previousState) => {
-    if (!previousState.isPlaying && hasExpired(sleepTimer)) setSleepTimer(undefined);
+  // A timer that expired during a pause must not stop the playback that the user starts next.
+  playbackStore.subscribe(({ isPlaying, sleepTimer }, previousState) => {
+    if (isPlaying && !previousState.isPlaying && hasExpired(sleepTimer)) setSleepTimer(undefined);
   });
 
-  return { setSleepTimer };
+  return { setSleepTimer, playUnlessExpired };
 }

@@ -73,6 +73,16 @@ test('the headset button controls the clip and not the music', async () => {
   expect(platform.audioPlayer.isAudible()).toBe(false);
 });
 
+test('a remote Pause during a call keeps the clip paused after it', async () => {
+  const { videoPlayer, mediaSession } = (await launchWithOpenClip()).platform;
+
+  videoPlayer.emit({ type: 'audioFocus', hasAudioFocus: false });
+  mediaSession.emit({ type: 'pause' });
+  videoPlayer.emit({ type: 'audioFocus', hasAudioFocus: true });
+
+  expect(videoPlayer.isAudible()).toBe(false);
+});
+
 test('the media session shows the clip only while it is open', async () => {
   const { videoController, platform } = await launchWithOpenClip();
 

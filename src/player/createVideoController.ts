@@ -21,6 +21,7 @@ export function createVideoController(
 ) {
   const { platform, videoStore, libraryStore, environmentStore } = context;
   const trackPlayer = createTrackPlayer(context, platform.videoPlayer, CACHE_DIRECTORY_PATH);
+  const { cancelResume } = handleInterruptions(trackPlayer, videoStore, { play, pause });
   const getClip = () => getPlayableTrack(context, videoStore.getState().trackId);
 
   function failClip(): void {
@@ -44,6 +45,7 @@ export function createVideoController(
   }
 
   function pause(): void {
+    cancelResume();
     videoStore.setState({ isPlaying: false });
     trackPlayer.setPlaying(false);
   }
@@ -57,8 +59,6 @@ export function createVideoController(
     videoStore.setState({ isPlaying: true });
     trackPlayer.setPlaying(true);
   }
-
-  const setPlaying = (isPlaying: boolean) => (isPlaying ? play() : pause());
 
   function handleLoad(durationMs: number): void {
     videoStore.setState({ status: 'ready', durationMs });
@@ -108,7 +108,7 @@ export function createVideoController(
     pause,
     seekTo,
     seekBy: (offsetMs: number) => seekTo(videoStore.getState().positionMs + offsetMs),
-    togglePlayback: () => setPlaying(!videoStore.getState().isPlaying),
+    togglePlayback: () => (videoStore.getState().isPlaying ? pause() : play()),
 
     openClip(trackId: string): void {
       playbackController.pause();
@@ -124,7 +124,6 @@ export function createVideoController(
     start(): void {
       trackPlayer.deleteStaleFiles();
       trackPlayer.subscribe(handlePlayerEvent);
-      handleInterruptions(trackPlayer, videoStore, setPlaying);
       platform.mediaSession.subscribe(handleRemoteCommand);
       libraryStore.subscribe(stopUnavailableClip);
       environmentStore.subscribe(({ isForeground }) => {

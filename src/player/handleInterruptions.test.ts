@@ -1,4 +1,10 @@
-import { launchPlayingApp } from '@test/playback';
+import { signOut } from '@test/appActions';
+import {
+  DEVICE_SONGS,
+  launchPlayingApp,
+  launchWithDownloadedAlbum,
+  playTracks,
+} from '@test/playback';
 
 const FOCUS_LOSS = { type: 'audioFocus', hasAudioFocus: false };
 const FOCUS_GAIN = { type: 'audioFocus', hasAudioFocus: true };
@@ -45,4 +51,25 @@ test('does not resume when the headphones were unplugged during the call', async
   audioPlayer.emit(FOCUS_GAIN);
 
   expect(audioPlayer.isAudible()).toBe(false);
+});
+
+test('does not resume after a remote Pause during the call', async () => {
+  const { audioPlayer, mediaSession } = (await launchPlayingApp()).platform;
+
+  audioPlayer.emit(FOCUS_LOSS);
+  mediaSession.emit({ type: 'pause' });
+  audioPlayer.emit(FOCUS_GAIN);
+
+  expect(audioPlayer.isAudible()).toBe(false);
+});
+
+test('does not start the next track when the current one was stopped during the call', async () => {
+  const app = await launchWithDownloadedAlbum({ audioItems: DEVICE_SONGS });
+  await playTracks(app, ['album-1', 'device:1']);
+
+  app.platform.audioPlayer.emit(FOCUS_LOSS);
+  await signOut(app);
+  app.platform.audioPlayer.emit(FOCUS_GAIN);
+
+  expect(app.playbackStore.getState().isPlaying).toBe(false);
 });
