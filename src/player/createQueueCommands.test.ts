@@ -33,13 +33,37 @@ test.each([
   },
 );
 
-test('toggling shuffle does not interrupt the track', async () => {
+test('turning shuffle on does not interrupt the track', async () => {
   const app = await launchPlayingApp({ startIndex: 1 });
 
   app.playbackController.toggleShuffle();
 
   expect(listQueuedTrackIds(app)[0]).toBe('device:2');
   expect(getAudibleMedia(app)).toBe(DEVICE_SONGS[1].uri);
+});
+
+describe('turning shuffle off', () => {
+  // The current track leads a shuffled queue, so starting at the second one always changes the order.
+  const launchShuffledApp = () => launchPlayingApp({ shuffle: true, startIndex: 1 });
+
+  test('restores the order', async () => {
+    const app = await launchShuffledApp();
+
+    app.playbackController.toggleShuffle();
+
+    expect(listQueuedTrackIds(app)).toEqual(DEVICE_TRACK_IDS);
+  });
+
+  test('does not interrupt the track', async () => {
+    const app = await launchShuffledApp();
+    await app.platform.audioPlayer.advancePlayback(5_000);
+
+    app.playbackController.toggleShuffle();
+    await app.platform.audioPlayer.advancePlayback(1_000);
+
+    expect(getCurrentTrackId(app)).toBe('device:2');
+    expect(app.progressStore.getState().positionMs).toBe(6_000);
+  });
 });
 
 test('a new list keeps the shuffle mode', async () => {

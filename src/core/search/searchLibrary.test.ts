@@ -1,6 +1,6 @@
 import { buildDeviceTrack, buildStoreTrack } from '@test/factories';
 
-import { searchLibrary, searchTracks } from './searchLibrary';
+import { buildSearchIndexes, searchLibrary, searchTracks } from './searchLibrary';
 
 const themeTrack = buildStoreTrack({
   title: '八月の電線',
@@ -47,4 +47,39 @@ test('finds a purchase that is not downloaded', () => {
   const { songs } = searchLibrary({ storeTracks: [purchase], deviceTracks: [] }, [], '504');
 
   expect(songs).toEqual([purchase]);
+});
+
+describe('with 20,000 tracks', () => {
+  const TRACK_COUNT = 20_000;
+  const TYPED_QUERIES = ['#', '#1', '#19', '#199', '#1999', '#19999', '#1999'];
+
+  function buildLargeSources() {
+    const deviceTracks = Array.from({ length: TRACK_COUNT }, (_, index) =>
+      buildDeviceTrack({ id: `device:${index}`, title: `Song #${index}` }),
+    );
+    return { storeTracks: [], deviceTracks };
+  }
+
+  test('returns the matches of each keystroke, also after a deletion', () => {
+    const largeSources = buildLargeSources();
+
+    const results = TYPED_QUERIES.map((query) => searchLibrary(largeSources, [], query).songs);
+
+    expect(results.map((songs) => songs.length)).toEqual([20_000, 11_111, 1_111, 111, 11, 1, 11]);
+    expect(results.at(-2)).toMatchObject([{ title: 'Song #19999' }]);
+  });
+
+  test('indexes each track once', () => {
+    const largeSources = buildLargeSources();
+    // Of a device track that is not a title track, only the song index reads this field.
+    const readPhoneticTitle = jest.fn();
+    for (const track of largeSources.deviceTracks) {
+      Object.defineProperty(track, 'phoneticTitle', { get: readPhoneticTitle });
+    }
+
+    buildSearchIndexes(largeSources);
+    TYPED_QUERIES.forEach((query) => searchLibrary(largeSources, [], query));
+
+    expect(readPhoneticTitle).toHaveBeenCalledTimes(TRACK_COUNT);
+  });
 });

@@ -29,6 +29,7 @@ function selectPage(position: number) {
   return actAndFlush(() => pager.props.onPageSelected({ nativeEvent: { position } }));
 }
 
+const pressBack = () => actAndFlush(() => DeviceEventEmitter.emit('hardwareBackPress'));
 const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
 const isPlayerOpen = () => queryButton('Close player') !== null;
 
@@ -148,11 +149,34 @@ describe('closing', () => {
     async ({ playerView, expectedView }) => {
       const { playerViewStore } = await renderPlayer({ playerView });
 
-      await actAndFlush(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      await pressBack();
 
       expect(playerViewStore.getState().playerView).toBe(expectedView);
     },
   );
+
+  testOnAndroid('Back closes the queue sheet and leaves the player open', async () => {
+    const { playerViewStore } = await renderPlayer();
+    await pressButton('Queue');
+    expect(queryButton('Close queue')).toBeOnTheScreen();
+
+    await pressBack();
+
+    expect(playerViewStore.getState()).toMatchObject({
+      playerSheet: undefined,
+      playerView: 'cover',
+    });
+  });
+
+  testOnAndroid('a second Back closes the player below the queue sheet', async () => {
+    const { playerViewStore } = await renderPlayer();
+    await pressButton('Queue');
+    await pressBack();
+
+    await pressBack();
+
+    expect(playerViewStore.getState().playerView).toBe('closed');
+  });
 });
 
 describe('lyrics page', () => {
