@@ -71,6 +71,11 @@ export function createTransferStore() {
           (position, transfer) => Math.max(position, transfer.queuePosition + 1),
           0,
         );
+        const existingTransfers = requests.flatMap(
+          (request) => selectTransfer(state, request) ?? [],
+        );
+        // The removal moves a failed product to the end of the queue.
+        state.removeTransfers(existingTransfers.filter((transfer) => !isPending(transfer)));
         state.putTransfers(
           requests.map((request, index) =>
             enqueueTransfer(selectTransfer(state, request), request, nextPosition + index),

@@ -24,6 +24,8 @@ export function createFakeDownloadSession() {
     tasks: new Map<string, FakeTask>(),
     defaultBodyMode: 'complete' as BodyMode,
     bodyModesByTrackId: new Map<string, BodyMode>(),
+    /** The part of an incomplete body that arrives. */
+    partialBodyFraction: 0.5,
     /** The track of every task that was started, in order. */
     startedTrackIds: [] as string[],
     transferredBytes: { unmetered: 0, metered: 0, offline: 0 },
@@ -66,7 +68,9 @@ export function createFakeFileDownloader(server: FakeServer, phone: FakePhone) {
     task.hasBegun = true;
 
     const receivedBytes =
-      mode === 'complete' || mode === 'zeroed' ? body.length : Math.floor(body.length / 2);
+      mode === 'complete' || mode === 'zeroed'
+        ? body.length
+        : Math.floor(body.length * session.partialBodyFraction);
     const addedBytes = receivedBytes - task.receivedBytes;
     if (getUsedBytes(phone.disk) + addedBytes > phone.disk.capacityBytes) {
       return endTask({ type: 'error', taskId, message: 'No space left on device' });
@@ -135,6 +139,12 @@ export function createFakeFileDownloader(server: FakeServer, phone: FakePhone) {
     setBodyMode(mode: BodyMode, trackId?: string) {
       if (trackId) session.bodyModesByTrackId.set(trackId, mode);
       else session.defaultBodyMode = mode;
+      tasks.forEach(advanceTask);
+    },
+
+    /** Moves the point at which an incomplete body stops, for the running and the later tasks. */
+    setPartialBodyFraction(fraction: number) {
+      session.partialBodyFraction = fraction;
       tasks.forEach(advanceTask);
     },
 

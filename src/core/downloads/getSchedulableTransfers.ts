@@ -1,7 +1,7 @@
 import { memoizeByReference } from '@/core/collections/memoizeByReference';
 
 import { MAX_ACTIVE_TRANSFERS } from './planTransitions';
-import { isPending, type Transfer } from './transfer';
+import { getTask, isPending, type Transfer } from './transfer';
 
 const isUnstartedBacklog = memoizeByReference((transfers: Transfer[]) =>
   transfers.every(
@@ -11,8 +11,9 @@ const isUnstartedBacklog = memoizeByReference((transfers: Transfer[]) =>
 );
 
 /**
- * Omits the products that scheduling cannot change: those that failed, and those that wait behind
- * a full set of other transfers. A long backlog then costs little more than a short one.
+ * Omits the products that scheduling cannot change: those that failed and have no task, and those
+ * that wait behind a full set of other transfers. A long backlog then costs little more than a
+ * short one.
  */
 export function getSchedulableTransfers(transfersByProduct: Iterable<Transfer[]>): Transfer[] {
   const schedulableLists: Transfer[][] = [];
@@ -22,7 +23,8 @@ export function getSchedulableTransfers(transfersByProduct: Iterable<Transfer[]>
       if (unstartedCount >= MAX_ACTIVE_TRANSFERS) continue;
       unstartedCount += transfers.length;
     }
-    if (transfers.some(isPending)) schedulableLists.push(transfers);
+    if (transfers.some((transfer) => isPending(transfer) || getTask(transfer)))
+      schedulableLists.push(transfers);
   }
   return schedulableLists.flat();
 }

@@ -10,6 +10,8 @@ const taskSchema = z.object({
   productType: z.string(),
   grantedAt: z.number(),
   allowsMeteredConnection: z.boolean(),
+  /** The offset at which the task last used up its transfer's retries. */
+  failedAtBytes: z.number().optional(),
 });
 
 const failureReasonSchema = z.enum([
@@ -24,12 +26,17 @@ const failureReasonSchema = z.enum([
  * queued → starting → running ⇄ paused → received → saving → (removed)
  *
  * `starting` awaits the file URL, and `saving` the move into the product's directory.
+ * `failed` holds a paused task when Retry can resume it.
  */
 const stateSchema = z.discriminatedUnion('status', [
   z.object({ status: z.enum(['queued', 'starting']) }),
   z.object({ status: z.literal('running'), task: taskSchema, startedAt: z.number() }),
   z.object({ status: z.enum(['paused', 'received', 'saving']), task: taskSchema }),
-  z.object({ status: z.literal('failed'), reason: failureReasonSchema }),
+  z.object({
+    status: z.literal('failed'),
+    reason: failureReasonSchema,
+    task: taskSchema.optional(),
+  }),
 ]);
 
 export const transferSchema = z.object({
@@ -41,6 +48,8 @@ export const transferSchema = z.object({
   queuePosition: z.number(),
   failureCount: z.number(),
   nextAttemptAt: z.number(),
+  /** The highest offset at which any of the transfer's tasks has stalled. */
+  stalledAtBytes: z.number().optional(),
   state: stateSchema,
 });
 
@@ -66,7 +75,7 @@ export function isPending({ state }: Transfer): boolean {
 }
 
 export function getReceivedBytes({ state }: Transfer, progressByTaskId: ProgressByTaskId): number {
-  if (!('task' in state)) return 0;
+  if (!('task' in state) || !state.task) return 0;
   if (state.status === 'received' || state.status === 'saving') return state.task.bytes;
   return progressByTaskId.get(state.task.id)?.receivedBytes ?? 0;
 }

@@ -10,7 +10,10 @@ import {
 export const RETRY_DELAYS_MS = [2_000, 8_000, 30_000];
 const MAX_RETRY_DELAY_MS = Math.max(...RETRY_DELAYS_MS);
 
-/** A pending transfer is never duplicated or restarted: a second request can only promote it. */
+/**
+ * A pending transfer is never duplicated or restarted: a second request can only promote it.
+ * A failed one resumes its task, if it has one of the requested quality.
+ */
 export function enqueueTransfer(
   existing: Transfer | undefined,
   request: TransferRequest,
@@ -19,12 +22,13 @@ export function enqueueTransfer(
   if (existing && isPending(existing)) {
     return request.priority === 'requested' ? { ...existing, priority: 'requested' } : existing;
   }
+  const task = existing?.quality === request.quality ? getTask(existing) : undefined;
   return {
     ...request,
     queuePosition,
     failureCount: 0,
     nextAttemptAt: 0,
-    state: { status: 'queued' },
+    state: task ? { status: 'paused', task } : { status: 'queued' },
   };
 }
 
@@ -45,8 +49,12 @@ export function markReceived(transfer: Transfer, task: TransferTask): Transfer {
   return { ...transfer, state: { status: 'received', task } };
 }
 
-export function failTransfer(transfer: Transfer, reason: FailureReason): Transfer {
-  return { ...transfer, state: { status: 'failed', reason } };
+export function failTransfer(
+  transfer: Transfer,
+  reason: FailureReason,
+  resumableTask?: TransferTask,
+): Transfer {
+  return { ...transfer, state: { status: 'failed', reason, task: resumableTask } };
 }
 
 /** Starts a backoff, or fails after the last retry. A `resumableTask` keeps its bytes. */
@@ -64,6 +72,33 @@ export function retryTransfer(
   };
 }
 
+/**
+ * Advancing beyond every earlier stall resets the retries. That offset outlives a task, so a
+ * transfer that keeps restarting from zero still fails.
+ */
+export function retryStalledTransfer(
+  transfer: Transfer,
+  receivedBytes: number,
+  now: number,
+): Transfer {
+  const task = getTask(transfer);
+  if (receivedBytes > (transfer.stalledAtBytes ?? 0))
+    return retryTransfer(
+      { ...transfer, failureCount: 0, stalledAtBytes: receivedBytes },
+      now,
+      task,
+    );
+  if (transfer.failureCount < RETRY_DELAYS_MS.length) return retryTransfer(transfer, now, task);
+
+  // A task that received nothing in a whole series of retries may never resume.
+  const isResumable = task && receivedBytes > (task.failedAtBytes ?? 0);
+  return failTransfer(
+    transfer,
+    'error',
+    isResumable ? { ...task, failedAtBytes: receivedBytes } : undefined,
+  );
+}
+
 /** A remaining delay above the maximum means that the clock was set back, and ends the backoff. */
 export function isInBackoff({ nextAttemptAt }: Transfer, now: number): boolean {
   return now < nextAttemptAt && nextAttemptAt - now <= MAX_RETRY_DELAY_MS;
@@ -75,10 +110,15 @@ export function restoreTransfer(
   getTaskState: (taskId: string) => 'running' | 'paused' | 'complete' | 'lost',
   now: number,
 ): Transfer {
+  const { state } = transfer;
   const task = getTask(transfer);
-  if (!task) return transfer.state.status === 'starting' ? requeueTransfer(transfer) : transfer;
+  if (!task) return state.status === 'starting' ? requeueTransfer(transfer) : transfer;
 
-  switch (getTaskState(task.id)) {
+  const taskState = getTaskState(task.id);
+  if (state.status === 'failed' && taskState !== 'complete')
+    return taskState === 'lost' ? failTransfer(transfer, state.reason) : transfer;
+
+  switch (taskState) {
     case 'running':
       return runTransfer(transfer, task, now);
     case 'paused':

@@ -151,11 +151,11 @@ export function createDownloadService(context: ServiceContext) {
 
     /** Applies the current quality setting, so that a smaller file can follow a lack of storage. */
     retryTransfers(filter: TransferFilter): void {
-      const failedTransfers = findFailedTransfers(filter);
       const priority = filter.productId || filter.trackId ? 'requested' : 'backlog';
-      const tracks = getTracks(failedTransfers.map(({ trackId }) => trackId));
-      removeTransfers(failedTransfers);
+      const tracks = getTracks(findFailedTransfers(filter).map(({ trackId }) => trackId));
       enqueueTransfers(tracks.map((track) => buildRequest(track, priority)));
+      // Those that remain are of tracks that the store has withdrawn.
+      removeTransfers(findFailedTransfers(filter));
     },
 
     /** Also dismisses the failed ones. Tracks that have finished stay downloaded. */

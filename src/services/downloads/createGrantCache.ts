@@ -1,6 +1,6 @@
 import type { MemberApi } from '@/api/createMemberApi';
 import type { DownloadGrant } from '@/api/types';
-import { getTask, type Transfer } from '@/core/downloads/transfer';
+import { getTask, isPending, type Transfer } from '@/core/downloads/transfer';
 
 export type GrantCache = ReturnType<typeof createGrantCache>;
 
@@ -31,6 +31,7 @@ export function createGrantCache(memberApi: MemberApi) {
     evictUnusedGrants(transfers: readonly Transfer[]): void {
       const usedKeys = new Set(
         transfers
+          .filter(isPending)
           .filter((transfer) => transfer.state.status === 'starting' || getTask(transfer))
           .map(getCacheKey),
       );

@@ -27,7 +27,7 @@ export function createTaskRegistry({ platform, transferStore }: ServiceContext) 
     const status = selectTransfersByTaskId(transferStore.getState()).get(taskId)?.state.status;
     if (status === undefined) {
       await discardTask(taskId);
-    } else if (status === 'paused' && taskState === 'running') {
+    } else if ((status === 'paused' || status === 'failed') && taskState === 'running') {
       taskStates.set(taskId, 'paused');
       await fileDownloader.pauseTask(taskId);
     } else if (status === 'running' && taskState === 'paused') {

@@ -6,10 +6,12 @@ import { selectTransfers } from '@/stores/transferStore';
 import {
   buildAlbum,
   downloadProduct,
+  getDownload,
   launchMemberApp,
   launchWithDownload,
   listDownloadedTrackIds,
   listFailureCounts,
+  listPartialFilePaths,
   listTransferStates,
   setBodyMode,
   setConnectionType,
@@ -113,6 +115,30 @@ describe('stalls', () => {
 
     await jest.advanceTimersByTimeAsync(4 * FIRST_BYTE_TIMEOUT_MS + TOTAL_BACKOFF_MS);
 
+    expect(listTransferStates(app)).toMatchObject([{ status: 'failed', reason: 'error' }]);
+  });
+
+  test('finishes a body that advances between its many stalls', async () => {
+    const app = await launchWithDownload('stalled');
+    for (const fraction of [0.6, 0.7, 0.8, 0.9, 0.95]) {
+      await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS + RETRY_DELAYS_MS.at(-1));
+      app.platform.fileDownloader.setPartialBodyFraction(fraction);
+    }
+
+    await setBodyMode(app, 'complete');
+
+    expectEachByteTransferredOnce(app);
+  });
+
+  test('fails a body that stalls and then restarts from zero every time', async () => {
+    const app = await launchWithDownload('stalled');
+
+    for (let restartCount = 0; restartCount < RETRY_DELAYS_MS.length; restartCount++) {
+      await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS + TOTAL_BACKOFF_MS);
+      await setBodyMode(app, 'reset');
+      await setBodyMode(app, 'stalled');
+    }
+
     expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'error' }]);
   });
 
@@ -125,6 +151,90 @@ describe('stalls', () => {
     await flushPromises();
 
     expect(listFailureCounts(app)).toEqual([0]);
+  });
+});
+
+describe('a transfer that failed by stalling', () => {
+  const exhaustRetries = () =>
+    jest.advanceTimersByTimeAsync(4 * FIRST_BYTE_TIMEOUT_MS + TOTAL_BACKOFF_MS);
+
+  async function launchWithFailedTransfer() {
+    const app = await launchWithDownload('stalled');
+    await exhaustRetries();
+    return app;
+  }
+
+  async function retryWithCompleteBody(app) {
+    await setBodyMode(app, 'complete');
+    app.downloadService.retryTransfers({});
+    await flushPromises();
+  }
+
+  test('receives nothing before Retry', async () => {
+    const app = await launchWithFailedTransfer();
+
+    await setBodyMode(app, 'complete');
+
+    expect([...app.phone.downloadSession.tasks.values()]).toMatchObject([{ state: 'paused' }]);
+  });
+
+  test('resumes from its offset on Retry', async () => {
+    const app = await launchWithFailedTransfer();
+
+    await retryWithCompleteBody(app);
+
+    expectEachByteTransferredOnce(app);
+  });
+
+  test('stays failed after a relaunch', async () => {
+    const app = await (await launchWithFailedTransfer()).relaunch();
+
+    expect(listTransferStates(app)).toMatchObject([{ status: 'failed' }]);
+  });
+
+  test('resumes from its offset on Retry after a relaunch', async () => {
+    const app = await (await launchWithFailedTransfer()).relaunch();
+
+    await retryWithCompleteBody(app);
+
+    expectEachByteTransferredOnce(app);
+  });
+
+  test('drops a task that was lost while the app was not running', async () => {
+    const app = await launchWithFailedTransfer();
+
+    app.phone.downloadSession.tasks.clear();
+
+    expect(listTransferStates(await app.relaunch())).toEqual([
+      { status: 'failed', reason: 'error' },
+    ]);
+  });
+
+  test('starts a new task on Retry when the quality has changed', async () => {
+    const app = await launchWithFailedTransfer();
+    await updateSettings(app, { preferHiRes: false });
+
+    await retryWithCompleteBody(app);
+
+    expect(getDownload(app).files.get('product-1-1').format.quality).toBe('k320');
+  });
+
+  test('discards a task that receives nothing after Retry', async () => {
+    const app = await launchWithFailedTransfer();
+
+    app.downloadService.retryTransfers({});
+    await exhaustRetries();
+
+    expect(app.phone.downloadSession.tasks.size).toBe(0);
+  });
+
+  test('deletes its partial file when it is dismissed', async () => {
+    const app = await launchWithFailedTransfer();
+
+    app.downloadService.clearFailedTransfers();
+    await flushPromises();
+
+    expect(listPartialFilePaths(app)).toEqual([]);
   });
 });
 

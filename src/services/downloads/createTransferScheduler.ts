@@ -2,8 +2,8 @@ import { coalesceCalls } from '@/core/async/coalesceCalls';
 import { getWaitReason } from '@/core/downloads/getWaitReason';
 import { hasStalled } from '@/core/downloads/hasStalled';
 import { planTransitions, type SchedulingConditions } from '@/core/downloads/planTransitions';
-import { getTask, isPending, type Transfer } from '@/core/downloads/transfer';
-import { isInBackoff, markReceived, retryTransfer } from '@/core/downloads/transitions';
+import { getReceivedBytes, getTask, isPending, type Transfer } from '@/core/downloads/transfer';
+import { isInBackoff, markReceived, retryStalledTransfer } from '@/core/downloads/transitions';
 import type { DownloadEvent } from '@/platform/fileDownloader';
 import type { ServiceContext } from '@/services/serviceContext';
 import { selectHasActiveSession } from '@/stores/authStore';
@@ -55,7 +55,10 @@ export function createTransferScheduler(
     const activity = { progressByTaskId, lastEventAt, foregroundedAt };
     getTransfers()
       .filter((transfer) => hasStalled(transfer, activity, now))
-      .forEach((transfer) => steps.recordFailure(retryTransfer(transfer, now, getTask(transfer))));
+      .map((transfer) =>
+        retryStalledTransfer(transfer, getReceivedBytes(transfer, progressByTaskId), now),
+      )
+      .forEach(steps.recordFailure);
   }
 
   const reconcile = coalesceCalls(async () => {
@@ -91,10 +94,11 @@ export function createTransferScheduler(
     tasks.recordTaskEnd(event.taskId, event.type === 'complete' ? 'complete' : 'lost');
     void reconcile();
     const transfer = selectTransfersByTaskId(transferStore.getState()).get(event.taskId);
-    if (transfer?.state.status !== 'running' && transfer?.state.status !== 'paused') return;
+    const task = transfer && getTask(transfer);
+    if (!task || transfer.state.status === 'received' || transfer.state.status === 'saving') return;
 
-    if (event.type === 'complete') putTransfers([markReceived(transfer, transfer.state.task)]);
-    else void steps.handleTaskError(transfer.state.task, event.httpStatus);
+    if (event.type === 'complete') putTransfers([markReceived(transfer, task)]);
+    else void steps.handleTaskError(task, event.httpStatus);
   }
 
   function handleDownloadEvent(event: DownloadEvent): void {

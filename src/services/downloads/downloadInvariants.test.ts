@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import { getPartialFilePath } from '@/core/downloads/downloadPaths';
+import { getTask } from '@/core/downloads/transfer';
 import { selectTransfers } from '@/stores/transferStore';
 import {
   buildAlbum,
@@ -136,8 +138,9 @@ test('every download ends downloaded, failed or removed, and the state agrees wi
         new Set([...listDownloadedTrackIds(app), ...transfers.map(({ trackId }) => trackId)]),
       ).toEqual(requestedTrackIds);
       expect(files.map(({ path }) => path).sort()).toEqual(listContainerPaths(app));
-      expect(listPartialFilePaths(app)).toEqual([]);
-      expect(app.phone.downloadSession.tasks.size).toBe(0);
+      const keptTaskIds = transfers.flatMap((transfer) => getTask(transfer)?.id ?? []).sort();
+      expect(listPartialFilePaths(app).sort()).toEqual(keptTaskIds.map(getPartialFilePath));
+      expect([...app.phone.downloadSession.tasks.keys()].sort()).toEqual(keptTaskIds);
     },
   );
 

@@ -45,6 +45,18 @@ test('counts the bytes that running tasks have yet to write', async () => {
   expect(listTransferStates(app)).toMatchObject([{ status: 'running' }, STORAGE_FULL]);
 });
 
+test('reserves no space for the task of a failed transfer', async () => {
+  const app = await launchWithDownload('stalled', {
+    products: [buildProduct(), buildProduct({ id: 'product-2' })],
+  });
+  await jest.runAllTimersAsync();
+  limitFreeSpace(app, 1);
+
+  await downloadProduct(app, 'product-2');
+
+  expect(listTransferStates(app)).toMatchObject([{ status: 'failed' }, { status: 'running' }]);
+});
+
 test('fails without a retry when the disk fills during a transfer', async () => {
   const app = await launchWithDownload('stalled');
   app.phone.disk.capacityBytes = getUsedBytes(app.phone.disk);

@@ -1,5 +1,5 @@
 import { getRequiredBytes } from '@/core/downloads/getRequiredBytes';
-import { getReceivedBytes, getTask, type TransferTask } from '@/core/downloads/transfer';
+import { getReceivedBytes, getTask, isPending, type TransferTask } from '@/core/downloads/transfer';
 import type { ServiceContext } from '@/services/serviceContext';
 import { selectLargestFileBytes } from '@/stores/downloadStore';
 import { selectTransfersByTaskId } from '@/stores/transferStore';
@@ -14,7 +14,7 @@ export function hasSpaceForTask(
   let downloadBytes = task.bytes;
   for (const transfer of selectTransfersByTaskId(transferState).values()) {
     const otherTask = getTask(transfer);
-    if (!otherTask || otherTask.id === task.id) continue;
+    if (!otherTask || otherTask.id === task.id || !isPending(transfer)) continue;
     downloadBytes += otherTask.bytes - getReceivedBytes(transfer, transferState.progressByTaskId);
   }
   const largestFileBytes = Math.max(task.bytes, selectLargestFileBytes(downloadStore.getState()));
