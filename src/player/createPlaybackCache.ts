@@ -1,6 +1,7 @@
 import type { DownloadedFile } from '@/core/downloads/downloadedFile';
 import type { MediaFormat, StoreTrack, Track } from '@/core/library/track';
 import type { ServiceContext } from '@/services/serviceContext';
+import { selectTransfer } from '@/stores/transferStore';
 
 import { decryptContainer } from './decryptContainer';
 
@@ -20,7 +21,7 @@ interface CacheEntry {
 
 /** Holds the decrypted copies of store tracks in one directory of the app-private cache. */
 export function createPlaybackCache(
-  { platform, authStore, downloadStore }: ServiceContext,
+  { platform, authStore, downloadStore, transferStore }: ServiceContext,
   directoryPath: string,
 ) {
   const { cacheStorage } = platform;
@@ -56,6 +57,14 @@ export function createPlaybackCache(
     return { containerPath, outputPath, abortController, decryption };
   }
 
+  /** A container that decrypts is intact, whatever made an earlier attempt fail. */
+  function dismissFailedReplacement(productId: string, trackId: string): void {
+    const state = transferStore.getState();
+    const transfer = selectTransfer(state, { productId, trackId });
+    if (transfer?.isReplacement && transfer.state.status === 'failed')
+      state.removeTransfers([transfer]);
+  }
+
   function getOrCreateEntry({ id, productId }: StoreTrack): CacheEntry {
     const deviceKey = authStore.getState().member?.deviceKey;
     const file = downloadStore.getState().products.get(productId)?.files.get(id);
@@ -67,7 +76,10 @@ export function createPlaybackCache(
 
     const entry = createEntry(file, deviceKey);
     entries.set(id, entry);
-    entry.decryption.catch(() => evictEntry(id, entry));
+    entry.decryption.then(
+      () => dismissFailedReplacement(productId, id),
+      () => evictEntry(id, entry),
+    );
     return entry;
   }
 

@@ -53,9 +53,11 @@ async function decryptChunks(
     if (signal.aborted) throw new Error(`The decryption of ${containerPath} was aborted`);
     const chunkLength = getChunkLength(layout, chunkIndex);
     const record = await files.reader.readBytes(chunkLength + TAG_LENGTH);
-    const chunk = await decryptRecord(buildChunkNonce(layout, chunkIndex), record).catch(() => {
-      throw new ContainerFormatError(`The tag of chunkIndex ${chunkIndex} does not match`);
-    });
+    const chunk = await decryptRecord(buildChunkNonce(layout, chunkIndex), record).catch(
+      (cause: unknown) => {
+        throw new ContainerFormatError(`chunkIndex ${chunkIndex} failed to decrypt`, { cause });
+      },
+    );
     await files.writer.writeBytes(chunk.subarray(0, chunkLength));
   }
 }
@@ -73,7 +75,8 @@ async function closeAfterUse<Handle extends { close(): Promise<void> }>(
 
 /**
  * Holds one chunk in memory at a time, and leaves no output file when it rejects. Only a
- * `ContainerFormatError` means that the container is damaged.
+ * `ContainerFormatError` suggests that the container is damaged. It is no proof, because a fault of
+ * the decryptor causes it too.
  */
 export async function decryptContainer(
   platform: DecryptionPlatform,

@@ -129,6 +129,11 @@ export function selectTransfer(state: TransferState, key: TransferKey): Transfer
     ?.find(({ trackId }) => trackId === key.trackId);
 }
 
+/** True from a failed decryption of the track's file until it is replaced or found intact. */
+export function selectNeedsReplacement(state: TransferState, key: TransferKey): boolean {
+  return selectTransfer(state, key)?.isReplacement === true;
+}
+
 /** Counts the products that are queued or downloading. */
 export function selectPendingProductCount({ transfersByProductId }: TransferState): number {
   return [...transfersByProductId.values()].filter((transfers) => transfers.some(isPending)).length;

@@ -14,7 +14,7 @@ const FAILURE_TEXTS = {
   storageFull: 'Not enough storage',
   ineligible: NO_LONGER_ELIGIBLE_TEXT,
   notRegistered: 'Register this phone to download',
-  corrupt: 'The file was damaged',
+  corrupt: 'The file may be damaged',
 };
 
 /** Returns undefined for a status that needs no explanation. */

@@ -45,6 +45,8 @@ export const transferSchema = z.object({
   quality: z.enum(['hiRes', 'k320']),
   /** `backlog` comes from "Download all" and yields to `requested`. */
   priority: z.enum(['requested', 'backlog']),
+  /** The track has a file that failed to decrypt, and that stays until the new one is complete. */
+  isReplacement: z.boolean().optional(),
   queuePosition: z.number(),
   failureCount: z.number(),
   nextAttemptAt: z.number(),
@@ -57,7 +59,10 @@ export type TransferTask = z.infer<typeof taskSchema>;
 export type FailureReason = z.infer<typeof failureReasonSchema>;
 /** The unfinished download of one track. */
 export type Transfer = z.infer<typeof transferSchema>;
-export type TransferRequest = Pick<Transfer, 'trackId' | 'productId' | 'quality' | 'priority'>;
+export type TransferRequest = Pick<
+  Transfer,
+  'trackId' | 'productId' | 'quality' | 'priority' | 'isReplacement'
+>;
 
 export interface TaskProgress {
   receivedBytes: number;

@@ -36,6 +36,17 @@ test('downloads the whole album', async () => {
   expect(listDownloadedTrackIds(app)).toHaveLength(3);
 });
 
+test("a damaged track's row downloads it again", async () => {
+  const { downloadService, phone } = await renderAlbum({
+    arrange: (app) => downloadProduct(app, 'album'),
+  });
+  await actAndFlush(() => downloadService.reportCorruptDownload('album-2'));
+
+  await pressButton(/^Retry.*Harbour Lights 2/);
+
+  expect(phone.downloadSession.startedTrackIds.slice(3)).toEqual(['album-2']);
+});
+
 test('says why a download is waiting', async () => {
   await renderAlbum({ connectionType: 'metered' });
 

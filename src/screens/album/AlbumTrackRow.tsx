@@ -20,6 +20,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAvailability } from '@/hooks/useAvailability';
 import { useIsCurrentTrack } from '@/hooks/useIsCurrentTrack';
 import { useServices } from '@/hooks/useServices';
+import { selectNeedsReplacement } from '@/stores/transferStore';
 import { sizes, spacing } from '@/theme/dimensions';
 import { layoutStyles } from '@/theme/layoutStyles';
 
@@ -54,11 +55,16 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({
   onMenuPress,
 }: AlbumTrackRowProps) {
   const navigation = useAppNavigation();
-  const isSignedOut = useStore(useServices().authStore, (state) => state.member === undefined);
+  const { authStore, transferStore } = useServices();
+  const isSignedOut = useStore(authStore, (state) => state.member === undefined);
   const isCurrent = useIsCurrentTrack(track.id);
   // A store album's id is its product id.
   const downloadAvailability = useAvailability(album.id);
-  const runDownloadAction = useDownloadAction({ productId: album.id, trackId: track.id });
+  const target = { productId: album.id, trackId: track.id };
+  const runDownloadAction = useDownloadAction(target);
+  const needsReplacement = useStore(transferStore, (state) =>
+    selectNeedsReplacement(state, target),
+  );
   const titleColor = isPlayable(track) ? 'contentPrimary' : 'contentSecondary';
 
   function handlePress() {
@@ -67,7 +73,8 @@ export const AlbumTrackRow = memo(function AlbumTrackRow({
     else runDownloadAction({ kind: downloadAvailability });
   }
 
-  const control = hasLocalFile(track) ? (
+  const hasMenuButton = hasLocalFile(track) && (isSignedOut || !needsReplacement);
+  const control = hasMenuButton ? (
     <TrackMenuButton title={track.title} onPress={() => onMenuPress(track)} />
   ) : (
     <TrackDownloadControl trackId={track.id} />

@@ -9,12 +9,14 @@ import {
   listPartialFilePaths,
   listTransferStates,
   refreshPurchases,
+  replacePurchases,
   setBodyMode,
   TOTAL_BACKOFF_MS,
   updateSettings,
 } from '@test/downloads';
 import { buildCarryOverProduct, buildCatalogTracks, buildProduct } from '@test/factories';
 import { flushPromises } from '@test/flushPromises';
+import { corruptContainer } from '@test/playback';
 import { createPlaylist, getPlayCount, getPlaylists } from '@test/playlists';
 import { deliverSlowResponses } from '@test/slowRequests';
 
@@ -244,47 +246,76 @@ describe('cancelling and deleting', () => {
 });
 
 describe('a corrupt download', () => {
-  test('is replaced by a failed transfer', async () => {
+  const readContainer = (app) => Buffer.from(app.phone.disk.documents.get(HI_RES_PATH));
+
+  async function launchWithCorruptDownload() {
     const app = await launchWithDownload();
-
+    const intactContainer = readContainer(app);
+    corruptContainer(app, 'product-1-1');
     await app.downloadService.reportCorruptDownload('product-1-1');
+    return { app, intactContainer };
+  }
 
-    expect(listContainerPaths(app)).toEqual([]);
+  async function pressRetry(app) {
+    app.downloadService.retryTransfers({ productId: 'product-1' });
+    await flushPromises();
+  }
+
+  test('gets a failed transfer and keeps its file', async () => {
+    const { app } = await launchWithCorruptDownload();
+
+    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
     expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'corrupt' }]);
   });
 
-  test('can be downloaded again', async () => {
-    const app = await launchWithDownload();
-    await app.downloadService.reportCorruptDownload('product-1-1');
+  test('is replaced on Retry', async () => {
+    const { app, intactContainer } = await launchWithCorruptDownload();
 
-    app.downloadService.retryTransfers({ productId: 'product-1' });
-    await flushPromises();
+    await pressRetry(app);
+
+    expect(readContainer(app)).toEqual(intactContainer);
+  });
+
+  test('is replaced by a transfer that a relaunch interrupted', async () => {
+    const { app, intactContainer } = await launchWithCorruptDownload();
+    await setBodyMode(app, 'stalled');
+    await pressRetry(app);
+
+    await setBodyMode(await app.relaunch(), 'complete');
+
+    expect(readContainer(app)).toEqual(intactContainer);
+  });
+
+  test('keeps its file when the new download fails', async () => {
+    const { app } = await launchWithCorruptDownload();
+    await setBodyMode(app, 'reset');
+
+    await pressRetry(app);
+    await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS);
 
     expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
   });
 
-  test('stays listed when its file cannot be deleted', async () => {
-    const app = await launchWithDownload();
-    jest
-      .spyOn(app.platform.documentStorage, 'deletePath')
-      .mockRejectedValue(new Error('I/O error'));
+  test('is replaced in its own quality when preferHiRes is off', async () => {
+    const { app } = await launchWithCorruptDownload();
+    await updateSettings(app, { preferHiRes: false });
 
-    await app.downloadService.reportCorruptDownload('product-1-1');
+    await pressRetry(app);
 
-    expect(listDownloadedTrackIds(app)).toEqual(['product-1-1']);
+    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
   });
 
   test.each([
     ['became ineligible', [buildProduct({ multiDeviceEligible: false })]],
     ['was refunded', []],
     ['needs a registration', [buildCarryOverProduct()]],
-  ])('is kept when the product %s', async (_description, products) => {
+    ['no longer has the track', [buildProduct({ trackIds: ['product-1-2'] })]],
+  ])('offers no Retry when the product %s', async (_description, products) => {
     const app = await launchWithDownload();
-    app.server.data.products = products;
-    await refreshPurchases(app);
+    await replacePurchases(app, products);
 
     await app.downloadService.reportCorruptDownload('product-1-1');
 
-    expect(listContainerPaths(app)).toEqual([HI_RES_PATH]);
+    expect(listTransferStates(app)).toEqual([]);
   });
 });

@@ -9,7 +9,7 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { observeStore } from '@/stores/observeStore';
 import { selectDownloadableTracks } from '@/stores/selectCanDownloadAgain';
 import { selectCatalogEntry } from '@/stores/selectCatalogEntry';
-import { selectTransfers } from '@/stores/transferStore';
+import { selectNeedsReplacement, selectTransfers } from '@/stores/transferStore';
 
 import { createDownloadRepository } from './createDownloadRepository';
 import { createMetadataSync } from './createMetadataSync';
@@ -19,6 +19,15 @@ import { restoreTransfers } from './restoreTransfers';
 
 /** Selects the transfers of a product, of a track, or all of them when it is empty. */
 type TransferFilter = Partial<Pick<Transfer, 'productId' | 'trackId'>>;
+
+function buildTrackRequest(
+  track: CatalogTrack,
+  priority: Transfer['priority'],
+  preferHiRes: boolean,
+): TransferRequest {
+  const quality = getRequestedQuality(track, preferHiRes);
+  return { trackId: track.id, productId: track.productId, quality, priority };
+}
 
 export type DownloadService = ReturnType<typeof createDownloadService>;
 
@@ -83,15 +92,23 @@ export function createDownloadService(context: ServiceContext) {
     return findTransfers(filter).filter((transfer) => !isPending(transfer));
   }
 
+  function needsReplacement({ id, productId }: CatalogTrack): boolean {
+    return selectNeedsReplacement(transferStore.getState(), { productId, trackId: id });
+  }
+
+  function buildReplacementRequest(
+    track: CatalogTrack,
+    priority: Transfer['priority'],
+  ): TransferRequest {
+    const isHiRes = getFile(track)?.format.quality === 'hiRes';
+    return { ...buildTrackRequest(track, priority, isHiRes), isReplacement: true };
+  }
+
   function buildRequest(track: CatalogTrack, priority: Transfer['priority']): TransferRequest {
-    // Only an upgrade requests a track that has a file.
+    if (needsReplacement(track)) return buildReplacementRequest(track, priority);
+    // Any other request for a track that has a file is an upgrade.
     const preferHiRes = settingsStore.getState().preferHiRes || getFile(track) !== undefined;
-    return {
-      trackId: track.id,
-      productId: track.productId,
-      quality: getRequestedQuality(track, preferHiRes),
-      priority,
-    };
+    return buildTrackRequest(track, priority, preferHiRes);
   }
 
   async function enqueueMissingTracks(
@@ -100,7 +117,9 @@ export function createDownloadService(context: ServiceContext) {
   ): Promise<void> {
     await memberLoad;
     enqueueTransfers(
-      tracks.filter((track) => !getFile(track)).map((track) => buildRequest(track, priority)),
+      tracks
+        .filter((track) => !getFile(track) || needsReplacement(track))
+        .map((track) => buildRequest(track, priority)),
     );
   }
 
@@ -172,22 +191,14 @@ export function createDownloadService(context: ServiceContext) {
       await repository.deleteProducts(productIds).catch(reportDeletionError);
     },
 
-    /** Replaces the file with a failed transfer, unless it could not be downloaded again. */
+    /** Offers Retry for a file that failed to decrypt. The file may be intact, so it is kept. */
     async reportCorruptDownload(trackId: string): Promise<void> {
       await memberLoad;
       const track = findDownloadedTrack(trackId);
-      if (!track || !canDownloadAgain(trackId)) return;
-      try {
-        await repository.updateProduct(track.productId, (directory) =>
-          directory.deleteContainers(trackId),
-        );
-      } catch {
-        return reportDeletionError();
-      }
-      if (findTransfers({ trackId }).some(isPending)) return;
-      putTransfers([
-        failTransfer(enqueueTransfer(undefined, buildRequest(track, 'requested'), 0), 'corrupt'),
-      ]);
+      if (!track || !canDownloadAgain(trackId) || findTransfers({ trackId }).some(isPending))
+        return;
+      const request = buildReplacementRequest(track, 'requested');
+      putTransfers([failTransfer(enqueueTransfer(undefined, request, 0), 'corrupt')]);
     },
 
     /** Resolves with no lines for a track without lyrics, and with undefined when none are saved. */

@@ -48,7 +48,8 @@ export async function restoreTransfers(
   if (signal.aborted) return;
 
   // The app can end after moving a container and before saving the removal of its transfer.
-  function isDownloaded({ productId, trackId, quality }: Transfer): boolean {
+  function isDownloaded({ productId, trackId, quality, isReplacement }: Transfer): boolean {
+    if (isReplacement) return false;
     return satisfiesQuality(
       downloadStore.getState().products.get(productId)?.files.get(trackId),
       quality,
