@@ -4,6 +4,7 @@ import type { DownloadService } from '@/services/downloads/createDownloadService
 import type { ServiceContext } from '@/services/serviceContext';
 import { selectIsClipOpen } from '@/stores/videoStore';
 
+import { clearSourceOnMemberChange } from './clearSourceOnMemberChange';
 import { createQueueCommands } from './createQueueCommands';
 import { createQueuePlayer } from './createQueuePlayer';
 import { createSleepTimer } from './createSleepTimer';
@@ -91,7 +92,8 @@ export function createPlaybackController(
       syncMediaSession(context);
       platform.mediaSession.subscribe(handleRemoteCommand);
       // A long queue must not delay the first screen.
-      void persistQueue(context);
+      const queueRestoration = persistQueue(context);
+      clearSourceOnMemberChange(context, queueRestoration);
     },
   };
 }
