@@ -1,3 +1,4 @@
+import { flushPromises } from '@test/flushPromises';
 import { addLyricsFile, getActiveLineText, launchWithLyrics } from '@test/lyrics';
 import { getCurrentTrackId, playTracks } from '@test/playback';
 
@@ -35,6 +36,24 @@ describe('karaoke mode', () => {
 
     expect(app.platform.setKeepScreenAwake).toHaveBeenLastCalledWith(false);
   });
+
+  test.each([
+    { lyrics: 'synced', lyricsText: '[00:01.00]Other', expectedRate: 0.7 },
+    { lyrics: 'unsynced', lyricsText: 'Plain words', expectedRate: 1 },
+    { lyrics: 'no', lyricsText: undefined, expectedRate: 1 },
+  ])(
+    'plays a next track with $lyrics lyrics at speed $expectedRate after 0.7',
+    async ({ lyricsText, expectedRate }) => {
+      const { playbackController, platform } = await launchKaraoke();
+      playbackController.setRate(0.7);
+      platform.deviceLibrary.readEmbeddedLyrics.mockResolvedValue(lyricsText);
+
+      playbackController.skipToNext();
+      await flushPromises();
+
+      expect(platform.audioPlayer.state.rate).toBe(expectedRate);
+    },
+  );
 
   test('restores the normal speed on leaving', async () => {
     const app = await launchKaraoke();

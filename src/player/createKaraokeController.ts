@@ -7,12 +7,17 @@ import {
   type LineLoop,
 } from '@/core/lyrics/lineLoop';
 import type { ServiceContext } from '@/services/serviceContext';
-import { selectOffsetMs } from '@/stores/lyricsStore';
+import { selectOffsetMs, type LyricsState } from '@/stores/lyricsStore';
 import { observeStore } from '@/stores/observeStore';
 
 import type { PlaybackController } from './createPlaybackController';
 
 const NORMAL_RATE = 1;
+
+/** Also true while lyrics load, so that the speed carries over between two synced tracks. */
+export function selectIsSpeedAdjustable({ status, timeline }: LyricsState): boolean {
+  return status === 'loading' || timeline.isSynced;
+}
 
 /** Drives the player by lyric line, and undoes every practice setting when karaoke mode ends. */
 export function createKaraokeController(
@@ -87,6 +92,9 @@ export function createKaraokeController(
         if (isKaraokeMode !== (previous.playerView === 'karaoke')) applyKaraokeMode(isKaraokeMode);
       });
       observeStore(lyricsStore, (state) => state.timeline, clearLoop);
+      observeStore(lyricsStore, selectIsSpeedAdjustable, (isSpeedAdjustable) => {
+        if (!isSpeedAdjustable) playbackController.setRate(NORMAL_RATE);
+      });
       observeStore(lyricsStore, selectOffsetMs, () => {
         if (getLoop().phase === 'active') setLoop(getLoop());
       });

@@ -115,11 +115,21 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('gives unsynced lyrics the large text, without loop and offset', async () => {
+test('gives unsynced lyrics the large text, without speed, loop and offset', async () => {
   await renderKaraoke('Plain words');
 
   expect(screen.getByText('Plain words')).toHaveStyle({ fontSize: 36 });
-  expect(screen.queryByRole('button', { name: /Loop|offset/ })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /speed|Loop|offset/ })).not.toBeOnTheScreen();
+});
+
+test("keeps the speed control while the next track's lyrics load", async () => {
+  const { playbackController, platform } = await renderKaraoke();
+  await pressButton('Decrease speed');
+  platform.deviceLibrary.readEmbeddedLyrics.mockReturnValue(new Promise(() => {}));
+
+  await actAndFlush(playbackController.skipToNext);
+
+  expect(screen.getByText('0.9×')).toBeOnTheScreen();
 });
 
 test('changes the text size in the menu', async () => {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Stepper } from '@/components/ui/Stepper';
 import { useServices } from '@/hooks/useServices';
+import { selectIsSpeedAdjustable } from '@/player/createKaraokeController';
 import { LYRIC_OFFSET_RANGE_MS, selectOffsetMs } from '@/stores/lyricsStore';
 import { spacing } from '@/theme/dimensions';
 import { useWindowLayout } from '@/theme/useWindowLayout';
@@ -57,9 +58,12 @@ function OffsetControl() {
   );
 }
 
-/** The loop and the offset need line times. The speed stays, since it carries over between tracks. */
+/** Shown for synced lyrics only, except that the speed stays while the next track's lyrics load. */
 export function PracticeControls({ width, isSynced }: { width: number; isSynced: boolean }) {
   const { fontScale } = useWindowLayout();
+  const isSpeedAdjustable = useStore(useServices().lyricsStore, selectIsSpeedAdjustable);
+  if (!isSpeedAdjustable) return null;
+
   return (
     <View style={[styles.controls, width < COMPACT_ROW_WIDTH && styles.narrowControls]}>
       <SpeedControl />
