@@ -7,13 +7,20 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StatusView } from '@/components/ui/StatusView';
 
 import { StoreArtistList } from './StoreArtistList';
+import { SuggestedQueries } from './SuggestedQueries';
 import { useArtistSearch } from './useArtistSearch';
 import { useArtistSuggestions } from './useArtistSuggestions';
 
-function ArtistSuggestions({ storeArtists }: { storeArtists: Artist[] }) {
-  const { libraryArtists, otherArtists } = useArtistSuggestions(storeArtists);
+interface ArtistSuggestionsProps {
+  storeArtists: Artist[];
+  onSelectQuery: (query: string) => void;
+}
+
+function ArtistSuggestions({ storeArtists, onSelectQuery }: ArtistSuggestionsProps) {
+  const { libraryArtists, otherArtists, suggestedQueries } = useArtistSuggestions(storeArtists);
   return (
     <StoreArtistList
+      header={<SuggestedQueries queries={suggestedQueries} onSelect={onSelectQuery} />}
       sections={[
         { title: 'In your library', artists: libraryArtists },
         { title: 'On the store', artists: otherArtists },
@@ -38,7 +45,12 @@ function NoArtists({ query }: { query: string }) {
   );
 }
 
-export function ArtistSearchResults({ query }: { query: string }) {
+interface ArtistSearchResultsProps {
+  query: string;
+  onSelectQuery: (query: string) => void;
+}
+
+export function ArtistSearchResults({ query, onSelectQuery }: ArtistSearchResultsProps) {
   const { search, retrySearch } = useArtistSearch(query);
 
   if (search.status === 'loading') return <SkeletonList variant="artist" />;
@@ -50,7 +62,9 @@ export function ArtistSearchResults({ query }: { query: string }) {
     );
   }
   if (search.artists.length === 0) return <NoArtists query={search.query} />;
-  if (search.query === '') return <ArtistSuggestions storeArtists={search.artists} />;
+  if (search.query === '') {
+    return <ArtistSuggestions storeArtists={search.artists} onSelectQuery={onSelectQuery} />;
+  }
   return (
     <StoreArtistList
       key={search.query}

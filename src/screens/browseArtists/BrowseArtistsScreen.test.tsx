@@ -56,6 +56,43 @@ test('suggests the artists of purchases and device tracks before the others', as
   ]);
 });
 
+describe("a device artist beyond the store's first page", () => {
+  const FIRST_PAGE = [buildArtist({ id: 'kohaku', name: 'Kohaku Line' })];
+
+  function renderWithDeviceArtists(artistNames) {
+    return renderBrowseArtists({
+      musicPermission: 'granted',
+      audioItems: artistNames.map((artistName, index) =>
+        buildAudioItem({ id: String(index), artistName }),
+      ),
+      arrange({ artistsService }) {
+        jest.spyOn(artistsService, 'searchArtists').mockResolvedValueOnce(FIRST_PAGE);
+      },
+    });
+  }
+
+  test('is offered as a search, unlike one that is listed', async () => {
+    await renderWithDeviceArtists(['Odessa Quill', 'kohaku line']);
+
+    expect(listButtonLabels(/^Search for /)).toEqual(['Search for Odessa Quill']);
+  });
+
+  test('is not sent to the store before a tap', async () => {
+    const { artistsService } = await renderWithDeviceArtists(['Odessa Quill']);
+
+    expect(artistsService.searchArtists.mock.calls).toEqual([['']]);
+  });
+
+  test('can be followed after a tap', async () => {
+    await renderWithDeviceArtists(['Odessa Quill']);
+
+    await pressButton('Search for Odessa Quill');
+    await waitForSearch();
+
+    expect(listFollowLabels()).toEqual(['Follow Odessa Quill']);
+  });
+});
+
 test("searches the store's artists", async () => {
   await renderBrowseArtists();
 

@@ -27,7 +27,10 @@ function ArtistSearch() {
         onChangeText={setText}
         style={[layoutStyles.contentColumn, styles.field]}
       />
-      <ArtistSearchResults query={text.trim()} />
+      <ArtistSearchResults
+        query={text.trim()}
+        onSelectQuery={(query) => setText(query.slice(0, MAX_QUERY_LENGTH))}
+      />
     </>
   );
 }

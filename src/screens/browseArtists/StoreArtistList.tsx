@@ -1,4 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 
 import type { Artist } from '@/api/types';
 import { getArtistThumbnailUri } from '@/components/artists/getArtistThumbnailUri';
@@ -13,9 +14,10 @@ interface StoreArtistListProps {
   /** A section without artists is omitted. */
   sections: { title: string; artists: Artist[] }[];
   highlight?: string;
+  header?: ReactElement;
 }
 
-export function StoreArtistList({ sections, highlight }: StoreArtistListProps) {
+export function StoreArtistList({ sections, highlight, header }: StoreArtistListProps) {
   const rows = sections.flatMap<Row>(({ title, artists }) =>
     artists.length > 0 ? [title, ...artists] : [],
   );
@@ -35,6 +37,7 @@ export function StoreArtistList({ sections, highlight }: StoreArtistListProps) {
   return (
     <ScreenList
       data={rows}
+      ListHeaderComponent={header}
       renderItem={renderRow}
       keyExtractor={(row) => (typeof row === 'string' ? `section:${row}` : row.id)}
       getItemType={(row) => typeof row}
