@@ -65,3 +65,22 @@ test('the order of a drag by the handle persists after a restart', async ({
     /Fern Light/,
   ]);
 });
+
+test('a row that is lifted with no finger down is dropped at once', async ({
+  app,
+  page,
+  device,
+}) => {
+  await app.open({ musicPermission: 'granted' });
+  await createPlaylist(page, 'Drive', TITLES);
+  await openDrivePlaylist(page);
+  await tapButton(page, 'Edit');
+
+  // On a phone, this is a tap that ends before JavaScript has handled its start.
+  await getButton(page, 'Reorder Fern Light').press('Enter');
+
+  // The lift and the drop each have one haptic effect.
+  await expect
+    .poll(() => device.getEffects())
+    .toMatchObject({ hapticEffects: ['medium', 'medium'] });
+});
