@@ -1,4 +1,4 @@
-import { downloadProduct, launchMemberApp, listContainerPaths } from '@test/downloads';
+import { downloadProduct, launchMemberApp, listTransferStates } from '@test/downloads';
 import { flushPromises } from '@test/flushPromises';
 import {
   buildClip,
@@ -107,5 +107,5 @@ test('a corrupt clip fails and becomes downloadable again', async () => {
   const app = await launchWithOpenClip((app) => corruptContainer(app, 'clip-1'));
 
   expect(app.videoStore.getState().status).toBe('failed');
-  expect(listContainerPaths(app)).toEqual([]);
+  expect(listTransferStates(app)).toEqual([{ status: 'failed', reason: 'corrupt' }]);
 });
