@@ -48,6 +48,11 @@ body,
   touch-action: none !important;
 }
 
+/* A browser would scroll a sheet's container to reveal a control while the sheet is still opening. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* A covered screen keeps its layout on a phone. With rows of height 0, FlashList would mount them all. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
