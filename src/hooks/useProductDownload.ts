@@ -52,7 +52,10 @@ export function useProductDownload(productId: string): ProductDownload | undefin
   const files = [...(download?.files.values() ?? [])];
   const quality = transfers[0]?.quality ?? (preferHiRes ? 'hiRes' : 'k320');
   const totalBytes = product.downloadBytes[quality];
-  const savedBytes = sumBytes(files.filter((file) => satisfiesQuality(file, quality)));
+  const replacedFiles = transfers.map(({ trackId }) => download?.files.get(trackId));
+  const savedBytes = sumBytes(
+    files.filter((file) => satisfiesQuality(file, quality) && !replacedFiles.includes(file)),
+  );
   const progress = { receivedBytes: savedBytes + transferredBytes, totalBytes };
   const isDownloaded =
     files.length > 0 &&

@@ -154,7 +154,7 @@ describe('a corrupt container', () => {
 
     await playTracks(app, ALBUM_TRACK_IDS);
 
-    expect(getSnackbarText(app)).toBe('“Harbour Lights 1” is damaged. Download it again');
+    expect(getSnackbarText(app)).toBe('“Harbour Lights 1” may be damaged. Download it again');
     expect(setSource).toHaveBeenCalledTimes(1);
     expect(getAudibleMedia(app)).toBe('album-2.hiRes');
   });
@@ -168,7 +168,7 @@ describe('a corrupt container', () => {
     await playTracks(app, ALBUM_TRACK_IDS);
 
     expect(getSnackbarText(app)).toBe(
-      '“Harbour Lights 1” is damaged and can no longer be downloaded',
+      '“Harbour Lights 1” may be damaged and can no longer be downloaded',
     );
   });
 

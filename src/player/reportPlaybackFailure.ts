@@ -15,8 +15,8 @@ function describeFailure({ track, cause }: PlaybackFailure, canDownloadAgain: bo
   if (cause instanceof InsufficientStorageError) return `Not enough storage to play ${title}`;
   if (!(cause instanceof ContainerFormatError)) return `Can't play ${title}`;
   return canDownloadAgain
-    ? `${title} is damaged. Download it again`
-    : `${title} is damaged and can no longer be downloaded`;
+    ? `${title} may be damaged. Download it again`
+    : `${title} may be damaged and can no longer be downloaded`;
 }
 
 /** Tells the user why a track does not play, and makes a damaged download downloadable again. */

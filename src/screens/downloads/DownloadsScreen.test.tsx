@@ -70,6 +70,20 @@ test('counts the finished tracks of an album in progress', async () => {
   expect(screen.getByText('Nagi Shirosawa · 2 of 3 tracks')).toBeOnTheScreen();
 });
 
+test('does not count a damaged file in the progress of its replacement', async () => {
+  await renderDownloads(
+    async (app) => {
+      await downloadProduct(app);
+      await app.downloadService.reportCorruptDownload('product-1-1');
+      await setBodyMode(app, 'stalled');
+      await downloadProduct(app);
+    },
+    { route: 'Purchases' },
+  );
+
+  expect(screen.getByText(/50%/)).toBeOnTheScreen();
+});
+
 test('cancels all downloads in progress', async () => {
   await renderDownloads(downloadBoth, { connectionType: 'metered' });
 

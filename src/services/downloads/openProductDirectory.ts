@@ -126,7 +126,7 @@ export function openProductDirectory(storage: FileStorage, memberId: string, pro
 
   async function deleteContainers(
     trackId: string,
-    keptQuality?: MediaFormat['quality'],
+    keptQuality: MediaFormat['quality'],
   ): Promise<void> {
     for (const quality of QUALITIES_BY_PREFERENCE) {
       if (quality !== keptQuality)
@@ -153,7 +153,6 @@ export function openProductDirectory(storage: FileStorage, memberId: string, pro
     readDownload,
     saveMetadata,
     addContainer,
-    deleteContainers,
     readLyrics: (trackId: string) => readValue(getLyricsFileName(trackId), LYRICS_FORMAT),
     deleteDirectory: () => storage.deletePath(directoryPath),
   };
