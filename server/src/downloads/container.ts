@@ -56,7 +56,7 @@ export function encryptRecord(
   container: Container,
   chunkIndex: number,
   chunk: Uint8Array,
-): [ciphertext: Buffer, tag: Buffer] {
+): [ciphertext: Buffer<ArrayBuffer>, tag: Buffer] {
   const isLastChunk = (chunkIndex + 1) * container.chunkSize >= container.plaintextLength;
   const nonce = Buffer.alloc(NONCE_LENGTH);
   nonce.writeUInt32BE(chunkIndex, NONCE_CHUNK_INDEX_OFFSET);

@@ -1,12 +1,9 @@
 import { open } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
 import type { RequestContext } from '../http/route.ts';
 import { InvalidFieldError } from '../http/problem.ts';
 import { getMediaPath } from '../media/fileStorage.ts';
 import { createContainer, getContainerLength, type Container } from './container.ts';
-import { streamContainerRange, type ByteRange } from './streamContainerRange.ts';
-
-const CLIENT_DISCONNECT_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+import { writeContainerRange, type ByteRange } from './writeContainerRange.ts';
 
 /** Returns undefined, meaning the whole container, where RFC 9110 lets a server ignore Range. */
 function getRequestedRange(
@@ -53,10 +50,6 @@ function prepareResponse(context: RequestContext, container: Container): ByteRan
   return range;
 }
 
-function ignoreClientDisconnect(error: NodeJS.ErrnoException): void {
-  if (!CLIENT_DISCONNECT_CODES.includes(error.code ?? '')) throw error;
-}
-
 export async function sendContainer(
   context: RequestContext,
   digest: string,
@@ -72,13 +65,8 @@ export async function sendContainer(
       plaintextLength: size,
     });
     const range = prepareResponse(context, container);
-    if (request.method === 'HEAD') {
-      response.end();
-      return;
-    }
-    await pipeline(streamContainerRange(file, container, range), response).catch(
-      ignoreClientDisconnect,
-    );
+    if (request.method !== 'HEAD') await writeContainerRange(response, file, container, range);
+    response.end();
   } finally {
     await file.close();
   }

@@ -1,5 +1,7 @@
 import type { FileHandle } from 'node:fs/promises';
+import type { Writable } from 'node:stream';
 import { encryptRecord, HEADER_LENGTH, TAG_LENGTH, type Container } from './container.ts';
+import { freeBuffer } from './freeBuffer.ts';
 
 /** Both offsets are inclusive, as in the Range header. */
 export interface ByteRange {
@@ -33,13 +35,27 @@ function deferRejection<Result>(promise: Promise<Result>): Promise<Result> {
   return promise;
 }
 
-/** Yields `range` of the container, reading and encrypting only the chunks that it overlaps. */
-export async function* streamContainerRange(
+function waitForDrainOrClose(output: Writable): Promise<void> {
+  return new Promise((resolve) => {
+    function handleEvent() {
+      output.off('drain', handleEvent).off('close', handleEvent);
+      resolve();
+    }
+    output.on('drain', handleEvent).on('close', handleEvent);
+  });
+}
+
+/**
+ * Writes `range` of the container, reading and encrypting only the chunks that it overlaps.
+ * Returns early when `output` is destroyed, as by a client that disconnects.
+ */
+export async function writeContainerRange(
+  output: Writable,
   file: FileHandle,
   container: Container,
   range: ByteRange,
-): AsyncGenerator<Buffer> {
-  yield clipToRange(container.header, 0, range);
+): Promise<void> {
+  output.write(clipToRange(container.header, 0, range));
   if (range.end < HEADER_LENGTH) return;
 
   const recordLength = container.chunkSize + TAG_LENGTH;
@@ -50,12 +66,15 @@ export async function* streamContainerRange(
 
   for (let chunkIndex = firstChunkIndex; chunkIndex <= lastChunkIndex; chunkIndex++) {
     const [ciphertext, tag] = encryptRecord(container, chunkIndex, await pendingChunk);
+    if (output.destroyed) return;
     // readBuffer is free again, so the next read overlaps the write of this record.
     if (chunkIndex < lastChunkIndex) {
       pendingChunk = deferRejection(readChunk(file, container, chunkIndex + 1, readBuffer));
     }
     const recordOffset = HEADER_LENGTH + chunkIndex * recordLength;
-    yield clipToRange(ciphertext, recordOffset, range);
-    yield clipToRange(tag, recordOffset + ciphertext.length, range);
+    // With many clients, leaving each ciphertext to the garbage collector cuts throughput by a third.
+    output.write(clipToRange(ciphertext, recordOffset, range), () => freeBuffer(ciphertext.buffer));
+    const canContinue = output.write(clipToRange(tag, recordOffset + ciphertext.length, range));
+    if (!canContinue) await waitForDrainOrClose(output);
   }
 }
