@@ -13,7 +13,7 @@ function setPlayerView(page: Page, playerView: 'lyrics' | 'karaoke') {
 
 async function playStoreTrack(page: Page, trackId: string) {
   await page.waitForFunction(
-    (id) => preview.services.libraryStore.getState().tracksById.has(id),
+    (id) => preview.services.libraryStore.getState().tracksById.get(id),
     trackId,
   );
   await page.evaluate((id) => preview.services.downloadService.downloadTracks([id]), trackId);

@@ -6,7 +6,7 @@ export async function createPlaylist(page: Page, name: string, titles: string[])
   await page.evaluate(
     ({ name, titles }) => {
       const { libraryStore, playlistStore } = preview.services;
-      const tracks = [...libraryStore.getState().tracksById.values()];
+      const tracks = Object.values(libraryStore.getState().sources).flat();
       const songs = tracks.filter(
         (track) => track.source === 'device' || track.format.quality !== 'video',
       );

@@ -13,6 +13,7 @@ export function useHasQueue(): boolean {
   const trackId = useStore(queueStore, selectCurrentTrackId);
   return useStore(
     libraryStore,
-    (state) => trackId !== undefined && (state.isLoaded || state.tracksById.has(trackId)),
+    (state) =>
+      trackId !== undefined && (state.isLoaded || state.tracksById.get(trackId) !== undefined),
   );
 }

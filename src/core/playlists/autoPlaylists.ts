@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { sortSongs } from '@/core/library/sorting';
 import { hasLocalFile, type Track } from '@/core/library/track';
+import type { TracksById } from '@/core/library/trackCollection';
 
 import type { PlayHistory, PlayRecord } from './playHistory';
 import { takeFirstSorted } from './takeFirstSorted';
@@ -11,8 +12,6 @@ export const RECENTLY_ADDED_DAY_COUNT = 30;
 const MAX_PLAYED_TRACK_COUNT = 50;
 
 export type AutoPlaylistKind = (typeof AUTO_PLAYLIST_KINDS)[number];
-
-type TracksById = ReadonlyMap<string, Track>;
 
 function compareByRecency(first: PlayRecord, second: PlayRecord): number {
   return second.lastPlayedAt - first.lastPlayedAt;

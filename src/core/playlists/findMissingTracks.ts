@@ -1,5 +1,6 @@
 import { isDeviceTrackId } from '@/core/library/deviceTrackId';
 import type { StoreTrack, Track } from '@/core/library/track';
+import type { TracksById } from '@/core/library/trackCollection';
 
 import { getTrackIds } from './entryEdits';
 import type { PlaylistEntry } from './playlist';
@@ -13,7 +14,7 @@ interface MissingTracks {
 
 export function findMissingTracks(
   entries: readonly PlaylistEntry[],
-  tracksById: ReadonlyMap<string, Track>,
+  tracksById: TracksById,
 ): MissingTracks {
   const missingTracks: MissingTracks = { sources: new Set(), notDownloadedTracks: [] };
   for (const trackId of new Set(getTrackIds(entries))) {

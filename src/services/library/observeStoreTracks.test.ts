@@ -78,7 +78,7 @@ test('a finished download replaces no other track', async () => {
     products: [buildProduct(), buildAlbum('album', 3)],
     audioItems: [buildAudioItem()],
   });
-  const previousTracks = [...app.libraryStore.getState().tracksById.values()];
+  const previousTracks = Object.values(app.libraryStore.getState().sources).flat();
 
   await app.downloadService.downloadTracks(['album-2']);
   await flushPromises();

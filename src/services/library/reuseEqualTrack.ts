@@ -7,7 +7,8 @@ function isEqualTrack<Kind extends Track>(
   candidate: Track | undefined,
   track: Kind,
 ): candidate is Kind {
-  return isEqual(candidate, track);
+  // At launch and at sign-out, every download's availability changes.
+  return candidate?.availability === track.availability && isEqual(candidate, track);
 }
 
 /** Returns the library's object for an unchanged track: keys and rows are cached by identity. */
