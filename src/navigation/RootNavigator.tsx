@@ -10,7 +10,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/theme/useTheme';
 
-import { AppShell, type ActiveRoute } from './AppShell';
+import { AppLayout, type ActiveRoute } from './AppLayout';
 import type { StackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
 import { findTab } from './tabs';
@@ -63,9 +63,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
       onReady={updateActiveRoute}
       onStateChange={handleStateChange}
     >
-      <AppShell {...activeRoute}>
+      <AppLayout {...activeRoute}>
         <StackNavigator />
-      </AppShell>
+      </AppLayout>
     </NavigationContainer>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import { ErrorView } from '@/components/ui/ErrorView';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { useServices } from '@/hooks/useServices';
 import { selectHasActiveSession } from '@/stores/authStore';
 import { selectHasData, type SyncState } from '@/stores/syncState';
@@ -38,8 +38,8 @@ export function MemberContent({
   if (selectHasData(syncState)) return children;
   if (syncState.isRefreshing || !syncState.refreshError) return skeleton;
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       <ErrorView message={ERROR_MESSAGES[syncState.refreshError]} onRetry={onRetry} />
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }

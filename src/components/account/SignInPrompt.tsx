@@ -10,7 +10,7 @@ import { FannedCovers } from '@/components/ui/FannedCovers';
 import { IconContainer } from '@/components/ui/IconContainer';
 import { InlineBanner } from '@/components/ui/InlineBanner';
 import { RoundedButton } from '@/components/ui/RoundedButton';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { useServices } from '@/hooks/useServices';
 import { sizes, spacing } from '@/theme/dimensions';
 import { BAR_MAX_FONT_SCALE } from '@/theme/typography';
@@ -34,7 +34,7 @@ export function SignInPrompt({ headline }: { headline: string }) {
   const isCompact = height < COMPACT_WINDOW_HEIGHT || hasLargeText;
 
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       <View style={styles.introduction}>
         <FannedCovers size={isCompact ? COMPACT_COVER_SIZE : undefined} />
         <AppText
@@ -75,7 +75,7 @@ export function SignInPrompt({ headline }: { headline: string }) {
           Sign-in opens the store website in your browser.
         </AppText>
       </View>
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }
 

@@ -1,7 +1,7 @@
 import Library from 'lucide-react-native/icons/library';
 import { useStore } from 'zustand';
 
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { StatusView } from '@/components/ui/StatusView';
 import { useServices } from '@/hooks/useServices';
 
@@ -10,7 +10,7 @@ export function NoSongsToAdd({ onPurchasesPress }: { onPurchasesPress: () => voi
   const hasMusicAccess = useStore(libraryStore, (state) => state.musicPermission === 'granted');
 
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       <StatusView
         icon={Library}
         title="No music yet"
@@ -21,6 +21,6 @@ export function NoSongsToAdd({ onPurchasesPress }: { onPurchasesPress: () => voi
             : { label: 'Allow music access', onPress: libraryService.requestMusicAccess }
         }
       />
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }

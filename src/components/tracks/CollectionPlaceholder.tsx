@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StatusView } from '@/components/ui/StatusView';
 import { TopAppBar } from '@/components/ui/TopAppBar';
@@ -26,14 +26,14 @@ export function CollectionPlaceholder({
     <Screen>
       <TopAppBar title={title} />
       {isLoaded ? (
-        <ScreenScrollView>
+        <ScrollableContent>
           <StatusView
             icon={icon}
             title={`${title} not found`}
             message={notFoundMessage}
             action={{ label: 'Go back', onPress: navigation.goBack }}
           />
-        </ScreenScrollView>
+        </ScrollableContent>
       ) : (
         <SkeletonList />
       )}

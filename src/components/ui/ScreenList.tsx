@@ -7,7 +7,7 @@ interface ScreenListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** The virtualized counterpart of `ScreenScrollView`. */
+/** The virtualized counterpart of `ScrollableContent`. */
 export function ScreenList<Item>({ contentContainerStyle, ...listProps }: ScreenListProps<Item>) {
   const listContentStyle = useListContentStyle();
   return (

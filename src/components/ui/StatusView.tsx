@@ -21,7 +21,7 @@ interface StatusViewProps {
   kind?: 'empty' | 'error';
 }
 
-/** Does not scroll: render it as a list's empty component or inside `ScreenScrollView`. */
+/** Does not scroll: render it as a list's empty component or inside `ScrollableContent`. */
 export function StatusView({ icon, title, message, action, kind = 'empty' }: StatusViewProps) {
   const { height, hasLargeText } = useWindowLayout();
   const hasIllustration = height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && !hasLargeText;

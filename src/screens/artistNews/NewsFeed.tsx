@@ -7,7 +7,7 @@ import type { NewsItem } from '@/api/types';
 import { SavedListBanner } from '@/components/account/SavedListBanner';
 import { NewsListItem } from '@/components/news/NewsListItem';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { useNewsFeed } from '@/hooks/useNewsFeed';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useServices } from '@/hooks/useServices';
@@ -51,10 +51,10 @@ export function NewsFeed({ onRefresh }: { onRefresh: () => Promise<unknown> }) {
 
   if (items.length === 0) {
     return (
-      <ScreenScrollView refreshControl={refreshControl}>
+      <ScrollableContent refreshControl={refreshControl}>
         {header}
         <EmptyFeed />
-      </ScreenScrollView>
+      </ScrollableContent>
     );
   }
   return (

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 
 import type { Artist } from '@/api/types';
 import { ErrorView } from '@/components/ui/ErrorView';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StatusView } from '@/components/ui/StatusView';
 
@@ -31,7 +31,7 @@ function ArtistSuggestions({ storeArtists, onSelectQuery }: ArtistSuggestionsPro
 
 function NoArtists({ query }: { query: string }) {
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       {query === '' ? (
         <StatusView icon={Search} title="No artists yet" message="Check again in a while." />
       ) : (
@@ -41,7 +41,7 @@ function NoArtists({ query }: { query: string }) {
           message="Check the spelling, or try part of the name."
         />
       )}
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }
 
@@ -56,9 +56,9 @@ export function ArtistSearchResults({ query, onSelectQuery }: ArtistSearchResult
   if (search.status === 'loading') return <SkeletonList variant="artist" />;
   if (search.status === 'failed') {
     return (
-      <ScreenScrollView>
+      <ScrollableContent>
         <ErrorView onRetry={retrySearch} />
-      </ScreenScrollView>
+      </ScrollableContent>
     );
   }
   if (search.artists.length === 0) return <NoArtists query={search.query} />;

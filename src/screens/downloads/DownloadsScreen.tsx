@@ -2,20 +2,20 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import { useStore } from 'zustand';
 
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StatusView } from '@/components/ui/StatusView';
 import { TopAppBar } from '@/components/ui/TopAppBar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
 
-import { DownloadList } from './DownloadList';
+import { DownloadRowList } from './DownloadRowList';
 import { useDownloadRows } from './useDownloadRows';
 
 function NoDownloads() {
   const navigation = useAppNavigation();
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       <StatusView
         icon={ArrowDownToLine}
         title="Nothing downloaded yet"
@@ -25,7 +25,7 @@ function NoDownloads() {
           onPress: () => navigation.navigate('Purchases', undefined, { pop: true }),
         }}
       />
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }
 
@@ -34,7 +34,7 @@ function DownloadsContent() {
   const rows = useDownloadRows();
 
   if (!isLoaded) return <SkeletonList variant="product" />;
-  return rows.length > 0 ? <DownloadList rows={rows} /> : <NoDownloads />;
+  return rows.length > 0 ? <DownloadRowList rows={rows} /> : <NoDownloads />;
 }
 
 export function DownloadsScreen() {

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { getVisibleKeys } from '@/core/menu/menuLayout';
 import { useServices } from '@/hooks/useServices';
 import { spacing } from '@/theme/dimensions';
@@ -31,12 +31,12 @@ export function HomeOverview() {
   return (
     <>
       <HomeAppBar isFirstRun={isFirstRun} />
-      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollableContent ref={scrollViewRef} contentContainerStyle={styles.content}>
         <TileGrid tileKeys={getVisibleKeys(tiles)} renderTile={renderTile} fillsLastRow />
         {isFirstRun && <WelcomeCard />}
         {hasNoPlays ? <LatestPurchasesCarousel /> : <RecentlyPlayedCarousel />}
         <NewsCarousel />
-      </ScreenScrollView>
+      </ScrollableContent>
     </>
   );
 }

@@ -2,7 +2,7 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { StatusView } from '@/components/ui/StatusView';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
@@ -18,7 +18,7 @@ interface LibraryListProps<Item> extends Omit<IndexedListProps<Item>, 'header'> 
 function EmptyLibrary() {
   const navigation = useAppNavigation();
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       <DeviceMusicNotice />
       <StatusView
         icon={Library}
@@ -26,7 +26,7 @@ function EmptyLibrary() {
         message="Your downloads and the music on this phone appear here together."
         action={{ label: 'Go to Purchases', onPress: () => navigation.navigate('Purchases') }}
       />
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TopAppBar } from '@/components/ui/TopAppBar';
 import { spacing } from '@/theme/dimensions';
@@ -14,7 +14,7 @@ export function LicencesScreen() {
   return (
     <Screen>
       <TopAppBar title="Font licence" />
-      <ScreenScrollView>
+      <ScrollableContent>
         <SectionHeader title="Figtree" subtitle="SIL Open Font License 1.1" />
         <Card style={styles.card}>
           {licenceParagraphs.map((paragraph) => (
@@ -23,7 +23,7 @@ export function LicencesScreen() {
             </AppText>
           ))}
         </Card>
-      </ScreenScrollView>
+      </ScrollableContent>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import type { NewsItem } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { StatusView } from '@/components/ui/StatusView';
 import { TopAppBar } from '@/components/ui/TopAppBar';
 import { useServices } from '@/hooks/useServices';
@@ -36,13 +36,13 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>) {
         title={item?.artistName ?? 'Artist News'}
         actions={item && <ShareButton item={item} />}
       />
-      <ScreenScrollView>
+      <ScrollableContent>
         {item ? (
           <NewsArticle item={item} feedItems={feedItems} />
         ) : (
           <StatusView icon={Newspaper} title="This news is no longer available" />
         )}
-      </ScreenScrollView>
+      </ScrollableContent>
     </Screen>
   );
 }

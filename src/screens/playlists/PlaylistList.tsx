@@ -6,7 +6,7 @@ import { PlaylistListItem } from '@/components/playlists/PlaylistListItem';
 import { AppText } from '@/components/ui/AppText';
 import { ErrorView } from '@/components/ui/ErrorView';
 import { ScreenList } from '@/components/ui/ScreenList';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { AUTO_PLAYLIST_KINDS } from '@/core/playlists/autoPlaylists';
@@ -24,12 +24,12 @@ export function PlaylistList({ onCreatePress }: { onCreatePress: () => void }) {
   if (!isLoaded && !hasLoadFailed) return <SkeletonList variant="product" />;
   if (!isLoaded) {
     return (
-      <ScreenScrollView>
+      <ScrollableContent>
         <ErrorView
           onRetry={playlistService.loadSavedState}
           message="Your saved playlists couldn't be read."
         />
-      </ScreenScrollView>
+      </ScrollableContent>
     );
   }
 

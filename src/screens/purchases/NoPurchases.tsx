@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 
 import { SavedListBanner } from '@/components/account/SavedListBanner';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { StatusView } from '@/components/ui/StatusView';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useServices } from '@/hooks/useServices';
@@ -12,7 +12,7 @@ export function NoPurchases() {
   const refreshControl = usePullToRefresh(purchasesService.refresh);
 
   return (
-    <ScreenScrollView refreshControl={refreshControl}>
+    <ScrollableContent refreshControl={refreshControl}>
       <SavedListBanner store={purchasesStore} />
       <StatusView
         icon={ShoppingBag}
@@ -24,6 +24,6 @@ export function NoPurchases() {
           onPress: () => linkService.openStorePage('home'),
         }}
       />
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableRow } from '@/components/ui/PressableRow';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusView } from '@/components/ui/StatusView';
 import { useServices } from '@/hooks/useServices';
@@ -42,17 +42,17 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 
   if (recentQueries.length === 0) {
     return (
-      <ScreenScrollView>
+      <ScrollableContent>
         <StatusView
           icon={Search}
           title="Search your music"
           message="Find songs, albums, artists, playlists and theme songs, even offline."
         />
-      </ScreenScrollView>
+      </ScrollableContent>
     );
   }
   return (
-    <ScreenScrollView>
+    <ScrollableContent>
       <SectionHeader
         title="Recent searches"
         action={{ label: 'Clear', onPress: clearRecentQueries }}
@@ -60,6 +60,6 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
       {recentQueries.map((query) => (
         <RecentQueryRow key={query} query={query} onPress={() => onSelect(query)} />
       ))}
-    </ScreenScrollView>
+    </ScrollableContent>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, type ScrollView } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { LargeTopAppBar } from '@/components/ui/LargeTopAppBar';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePlatform } from '@/hooks/usePlatform';
 import { spacing } from '@/theme/dimensions';
@@ -26,7 +26,7 @@ export function SettingsScreen() {
   return (
     <Screen>
       <LargeTopAppBar title="Settings" />
-      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollableContent ref={scrollViewRef} contentContainerStyle={styles.content}>
         <AccountPreferences />
         <DownloadPreferences />
         <DisplayPreferences />
@@ -40,7 +40,7 @@ export function SettingsScreen() {
         <AppText variant="labelMedium" color="contentSecondary" centered style={styles.version}>
           Otodana {appVersion}
         </AppText>
-      </ScreenScrollView>
+      </ScrollableContent>
     </Screen>
   );
 }

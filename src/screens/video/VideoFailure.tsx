@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useStore } from 'zustand';
 
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { ScrollableContent } from '@/components/ui/ScrollableContent';
 import { StatusView } from '@/components/ui/StatusView';
 import type { Track } from '@/core/library/track';
 import { useServices } from '@/hooks/useServices';
@@ -35,9 +35,9 @@ export function VideoFailure({ clip }: { clip: Track | undefined }) {
   return (
     <>
       <VideoAppBar clip={clip} />
-      <ScreenScrollView>
+      <ScrollableContent>
         <StatusView kind="error" icon={VideoOff} title="Can't play this video" {...recoveryProps} />
-      </ScreenScrollView>
+      </ScrollableContent>
     </>
   );
 }

@@ -7,7 +7,7 @@ interface ScreenScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
 }
 
-export function ScreenScrollView({
+export function ScrollableContent({
   contentContainerStyle,
   ...scrollViewProps
 }: ScreenScrollViewProps) {

@@ -29,7 +29,7 @@ function describeDownload(download: ProductDownload): ProductTexts {
   };
 }
 
-export function DownloadList({ rows }: { rows: DownloadRow[] }) {
+export function DownloadRowList({ rows }: { rows: DownloadRow[] }) {
   const { openMenu, menu } = useProductMenu();
 
   return (

@@ -28,7 +28,7 @@ export interface ActiveRoute {
 }
 
 /** Arranges the parts that stay on screen across routes around the navigator. */
-export function AppShell({
+export function AppLayout({
   stackRouteName,
   tabName,
   children,
@@ -41,7 +41,7 @@ export function AppShell({
   const isFullScreen = stackRouteName === 'Video';
 
   return (
-    <View style={styles.shell}>
+    <View style={styles.container}>
       <SheetProvider>
         <View collapsable={false} aria-hidden={isPlayerOpen} style={styles.columns}>
           {isTablet && !isFullScreen && <Sidebar selectedTabName={tabName} />}
@@ -62,6 +62,6 @@ export function AppShell({
 }
 
 const styles = StyleSheet.create({
-  shell: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, overflow: 'hidden' },
   columns: { flex: 1, flexDirection: 'row' },
 });
