@@ -6,6 +6,7 @@ import { getMediaPath } from '../dev/catalog/mediaPaths';
 import { ROOM_504 } from '../dev/catalog/music/compositions/room504';
 import { AUDIO_DIRECTORY } from '../dev/scripts/paths';
 import { getButton, tapButton, tapTab } from './steps/controls';
+import { corruptDownload } from './steps/corruptDownload';
 import { downloadProduct, expectDownloaded, getProductRow } from './steps/downloadProduct';
 import { openHomeTile } from './steps/openHomeTile';
 import type { AppDriver } from './support/AppDriver';
@@ -90,6 +91,19 @@ test('the stored file is not the FLAC, and decrypts to it byte for byte', async 
   expect(container.includes(flac.subarray(0, 16))).toBe(false);
   expect(container.includes(flac.subarray(-16))).toBe(false);
   expect(decrypted.equals(flac)).toBe(true);
+});
+
+test('a corrupted download fails to play, and plays after Retry', async ({ page, device }) => {
+  await downloadProduct(page, 'Low Orbit');
+  await corruptDownload(page, 'low-orbit');
+  await getProductRow(page, 'Low Orbit').tap();
+  await expect(getProductRow(page, 'Low Orbit')).toContainText('The file may be damaged');
+
+  await tapButton(page, /^Retry.*Low Orbit/);
+  await expectDownloaded(page, 'Low Orbit');
+  await getProductRow(page, 'Low Orbit').tap();
+
+  await device.expectMediaToAdvance();
 });
 
 test('a download that waits for Wi-Fi across a restart continues from its offset', async ({

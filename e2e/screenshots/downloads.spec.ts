@@ -1,4 +1,5 @@
 import { tapButton, tapTab } from '../steps/controls';
+import { corruptDownload } from '../steps/corruptDownload';
 import { downloadProduct, getProductRow } from '../steps/downloadProduct';
 import { openHomeTile } from '../steps/openHomeTile';
 import { preloadDownloads } from '../steps/preloadDownloads';
@@ -73,6 +74,24 @@ test('deleting all downloads', async ({ app, page, createMember, captureScreen }
   await tapButton(page, 'Delete');
   await expect(page.getByRole('dialog', { name: 'Delete for good?' })).toBeVisible();
   await captureScreen('downloads-delete-permanently');
+});
+
+test('a corrupted download', async ({ app, page, member, device, captureScreen }) => {
+  await app.open();
+  await app.signIn(member);
+  await preloadDownloads(page, ['harbour-lights']);
+  await corruptDownload(page, 'harbour-lights');
+  await openHomeTile(page, 'Purchases');
+  await getProductRow(page, 'Harbour Lights').tap();
+  await expect(page.getByText('The file may be damaged')).toBeVisible();
+  await device.sendRemoteCommand({ type: 'pause' });
+  await captureScreen('purchases-damaged');
+
+  await tapButton(page, 'Back');
+  await tapTab(page, 'Library');
+  await tapTab(page, 'Albums');
+  await tapButton(page, /^Harbour Lights/);
+  await captureScreen('album-damaged');
 });
 
 test('member screens as a guest', async ({ app, page, captureScreen }) => {

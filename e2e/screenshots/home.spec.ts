@@ -166,7 +166,7 @@ test('the first load of artist news', async ({
 });
 
 test('browse artists', async ({ app, page, createMember, captureScreen }) => {
-  await app.open();
+  await app.open({ musicPermission: 'granted' });
   await app.signIn(await createMember({ purchases: MEMBER_WITH_PURCHASES.purchases.slice(0, 3) }));
   await openHomeTile(page, 'Artist News');
   await page.getByRole('button', { name: 'Browse artists' }).tap();
