@@ -39,48 +39,48 @@ test('acceptance 9: a playlist of 3 tracks with one removed shows 2 after a rest
   await expect(getTrackRows(page)).toHaveText([/Fern Light/, /Evening Watering/]);
 });
 
-test('the order of a drag by the handle persists after a restart', async ({
-  app,
-  page,
-  touch,
-  device,
-}) => {
-  await app.open({ musicPermission: 'granted' });
-  await createPlaylist(page, 'Drive', TITLES);
-  await openDrivePlaylist(page);
-  await tapButton(page, 'Edit');
-  const handles = getButton(page, /^Reorder/);
+test.describe('in the editor', () => {
+  test.beforeEach(async ({ app, page }) => {
+    await app.open({ musicPermission: 'granted' });
+    await createPlaylist(page, 'Drive', TITLES);
+    await openDrivePlaylist(page);
+    await tapButton(page, 'Edit');
+  });
 
-  await startReorderDrag({ touch, device }, handles.first());
-  await touch.moveTo(handles.last());
-  await touch.release();
-  await expect(handles.last()).toHaveAccessibleName('Reorder Fern Light');
-  await tapButton(page, 'Done');
-  await app.restart();
-  await openDrivePlaylist(page);
+  test('the order of a drag by the handle persists after a restart', async ({
+    app,
+    page,
+    touch,
+    device,
+  }) => {
+    const handles = getButton(page, /^Reorder/);
 
-  await expect(getTrackRows(page)).toHaveText([
-    /Another Mile of Sky/,
-    /Evening Watering/,
-    /Fern Light/,
-  ]);
-});
+    await startReorderDrag({ touch, device }, handles.first());
+    await touch.moveTo(handles.last());
+    await touch.release();
+    await expect(handles.last()).toHaveAccessibleName('Reorder Fern Light');
+    await tapButton(page, 'Done');
+    await app.restart();
+    await openDrivePlaylist(page);
 
-test('a row that is lifted with no finger down is dropped at once', async ({
-  app,
-  page,
-  device,
-}) => {
-  await app.open({ musicPermission: 'granted' });
-  await createPlaylist(page, 'Drive', TITLES);
-  await openDrivePlaylist(page);
-  await tapButton(page, 'Edit');
+    await expect(getTrackRows(page)).toHaveText([
+      /Another Mile of Sky/,
+      /Evening Watering/,
+      /Fern Light/,
+    ]);
+  });
 
-  // On a phone, this is a tap that ends before JavaScript has handled its start.
-  await getButton(page, 'Reorder Fern Light').press('Enter');
+  test('a row that is lifted with no finger down is dropped at once', async ({
+    app,
+    page,
+    device,
+  }) => {
+    // On a phone, this is a tap that ends before JavaScript has handled its start.
+    await getButton(page, 'Reorder Fern Light').press('Enter');
 
-  // The lift and the drop each have one haptic effect.
-  await expect
-    .poll(() => device.getEffects())
-    .toMatchObject({ hapticEffects: ['medium', 'medium'] });
+    // The lift and the drop each have one haptic effect.
+    await expect
+      .poll(() => device.getEffects())
+      .toMatchObject({ hapticEffects: ['medium', 'medium'] });
+  });
 });
