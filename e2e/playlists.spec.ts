@@ -70,11 +70,7 @@ test.describe('in the editor', () => {
     ]);
   });
 
-  test('a row that is lifted with no finger down is dropped at once', async ({
-    app,
-    page,
-    device,
-  }) => {
+  test('a row that is lifted with no finger down is dropped at once', async ({ page, device }) => {
     // On a phone, this is a tap that ends before JavaScript has handled its start.
     await getButton(page, 'Reorder Fern Light').press('Enter');
 
